@@ -1,0 +1,5 @@
+export interface Cryptography {
+  createUuid(): string;
+  /** Returns the lower-case hexadecimal SHA-256 digest of the UTF-8 encoding of `text`. */
+  computeSha256(text: string): Promise<string>;
+}
