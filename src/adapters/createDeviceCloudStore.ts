@@ -1,0 +1,5 @@
+import type { CloudStore } from '@/services/CloudStore';
+
+export function createDeviceCloudStore(): CloudStore {
+  return {};
+}

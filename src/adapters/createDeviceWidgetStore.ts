@@ -1,0 +1,5 @@
+import type { WidgetStore } from '@/services/WidgetStore';
+
+export function createDeviceWidgetStore(): WidgetStore {
+  return {};
+}

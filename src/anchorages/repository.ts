@@ -1,0 +1,1 @@
+export const ANCHORAGE_TABLES_V1 = '';

@@ -1,0 +1,5 @@
+export interface BoatStore {}
+
+export async function createBoatStore(_dependencies: object): Promise<BoatStore> {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LocationProvider } from '@/services/LocationProvider';
+import { createRequiredContext } from '@/ui/createRequiredContext';
+
+export const [LocationProviderContext, useLocationProvider] =
+  createRequiredContext<LocationProvider>('LocationProvider');

@@ -1,0 +1,1 @@
+export const HARBOUR_TABLES_V1 = '';

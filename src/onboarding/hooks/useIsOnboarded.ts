@@ -1,0 +1,3 @@
+export function useIsOnboarded(): boolean {
+  return true;
+}

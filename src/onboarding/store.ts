@@ -1,0 +1,5 @@
+export interface OnboardingStore {}
+
+export async function createOnboardingStore(_dependencies: object): Promise<OnboardingStore> {
+  return {};
+}

@@ -1,0 +1,6 @@
+import { createRequiredContext } from '@/ui/createRequiredContext';
+
+import type { PassageStore } from '../store';
+
+export const [PassageStoreContext, usePassageStore] =
+  createRequiredContext<PassageStore>('PassageStore');

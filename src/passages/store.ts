@@ -1,0 +1,5 @@
+export interface PassageStore {}
+
+export async function createPassageStore(_dependencies: object): Promise<PassageStore> {
+  return {};
+}

@@ -1,0 +1,1 @@
+export const TIDE_TABLES_V1 = '';

@@ -1,0 +1,15 @@
+import { createContext, useContext, type Context } from 'react';
+
+/** Returns a context and a hook that throws when no provider is mounted. */
+export function createRequiredContext<Value>(name: string): [Context<Value | null>, () => Value] {
+  const RequiredContext = createContext<Value | null>(null);
+  RequiredContext.displayName = name;
+
+  function useRequiredValue(): Value {
+    const value = useContext(RequiredContext);
+    if (value === null) throw new Error(`No provider is mounted for context "${name}"`);
+    return value;
+  }
+
+  return [RequiredContext, useRequiredValue];
+}

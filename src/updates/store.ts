@@ -1,0 +1,7 @@
+export interface UpdateStore {
+  start(): () => void;
+}
+
+export async function createUpdateStore(_dependencies: object): Promise<UpdateStore> {
+  return { start: () => () => undefined };
+}
