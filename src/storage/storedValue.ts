@@ -24,7 +24,7 @@ export async function loadStoredValue<Value>(
   keyValueStore: KeyValueStore,
   definition: StoredValueDefinition<Value>,
 ): Promise<StoredValue<Value>> {
-  const observable = createObservable(await readValue(keyValueStore, definition));
+  const observable = createObservable<Value>(await readValue(keyValueStore, definition));
   const enqueueTask = createTaskQueue();
 
   function updateValue(getNextValue: (currentValue: Value) => Value): Promise<void> {

@@ -48,8 +48,8 @@ export const common = {
     title: 'Choose a date',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
-    previousYear: 'Previous year',
-    nextYear: 'Next year',
+    earlierYears: 'Earlier years',
+    laterYears: 'Later years',
     chooseMonth: '{{month}}. Choose a month and year',
   },
   error: {

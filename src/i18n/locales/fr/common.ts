@@ -51,8 +51,8 @@ export const common: Translation<typeof english> = {
     title: 'Choisir une date',
     previousMonth: 'Mois précédent',
     nextMonth: 'Mois suivant',
-    previousYear: 'Année précédente',
-    nextYear: 'Année suivante',
+    earlierYears: 'Années précédentes',
+    laterYears: 'Années suivantes',
     chooseMonth: '{{month}}. Choisir le mois et l’année',
   },
   error: {

@@ -51,8 +51,8 @@ export const common: Translation<typeof english> = {
     title: 'Kies een datum',
     previousMonth: 'Vorige maand',
     nextMonth: 'Volgende maand',
-    previousYear: 'Vorig jaar',
-    nextYear: 'Volgend jaar',
+    earlierYears: 'Eerdere jaren',
+    laterYears: 'Latere jaren',
     chooseMonth: '{{month}}. Kies een maand en jaar',
   },
   error: {
