@@ -1,1 +1,7 @@
-export const drawings = {};
+export const drawings = {
+  curve: {
+    heightNeeded: '{{height}} needed',
+    lowWater: 'Low {{height}}',
+    scrubHint: 'Adjust to read the tide at another time.',
+  },
+};

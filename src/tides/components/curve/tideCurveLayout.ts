@@ -1,0 +1,138 @@
+import type { Locale } from '@/i18n/locale';
+import { roundToMinute } from '@/time/durations';
+
+import { createCurveGeometry, type CurveGeometry } from './curveGeometry';
+import {
+  createLabel,
+  getLinesHeight,
+  placeLevelLabel,
+  placeWindowLabels,
+  removeCollidingLabels,
+  type CurveLabel,
+  type LabelLine,
+} from './curveLabels';
+import type { CurveAccess, CurveExtreme, CurveProps } from './curveTypes';
+
+export interface TideCurveLayoutOptions extends Pick<
+  CurveProps,
+  'width' | 'period' | 'timeZone' | 'getHeightM'
+> {
+  readonly height: number;
+  readonly extremes: readonly CurveExtreme[];
+  readonly hasHeightLabels: boolean;
+  readonly access?: CurveAccess;
+}
+
+export interface TideCurveLayout {
+  readonly geometry: CurveGeometry;
+  readonly labels: readonly CurveLabel[];
+  /** The bottom of the window bars and of the cursor's line. */
+  readonly baseY: number;
+}
+
+/** Room for the cursor's capsule and a two-line label above the highest level. */
+const PLOT_TOP = 66;
+/** Distances from the bottom edge. */
+const PLOT_BOTTOM_INSET = 76;
+const LOW_LABEL_INSET = 71;
+const WINDOW_BAR_INSET = 50;
+const WINDOW_LABEL_INSET = 46;
+const AXIS_INSET = 28;
+/** Distance from an extreme to its label, which clears the cursor's dot. */
+const EXTREME_LABEL_GAP = 9;
+
+export function computeTideCurveLayout(
+  options: TideCurveLayoutOptions,
+  locale: Locale,
+): TideCurveLayout {
+  const { width, height, period, getHeightM, access } = options;
+  const requiredHeightM = access?.requiredHeightM ?? null;
+  const geometry = createCurveGeometry({
+    width,
+    height,
+    period,
+    getHeightM,
+    plotTop: PLOT_TOP,
+    plotBottom: height - PLOT_BOTTOM_INSET,
+    includedHeightsM: requiredHeightM === null ? [] : [requiredHeightM],
+  });
+  const labels = access
+    ? placeAccessLabels(geometry, options, access, locale)
+    : options.extremes.map((extreme) => placeExtremeLabel(geometry, options, extreme, locale));
+  return {
+    geometry,
+    labels: removeCollidingLabels(labels),
+    baseY: height - (access ? WINDOW_BAR_INSET : AXIS_INSET),
+  };
+}
+
+function placeExtremeLabel(
+  geometry: CurveGeometry,
+  { timeZone, hasHeightLabels }: TideCurveLayoutOptions,
+  { timeMs, heightM, isHighWater }: CurveExtreme,
+  { formatter }: Locale,
+): CurveLabel {
+  const color = isHighWater ? 'textPrimary' : 'onWater';
+  const timeText = formatter.formatWallTime(roundToMinute(timeMs), timeZone);
+  const lines: LabelLine[] = [{ text: timeText, size: 15, weight: 'semibold', color }];
+  if (hasHeightLabels) {
+    lines.push({
+      text: formatter.formatLength(heightM, 'down'),
+      size: 13,
+      weight: 'medium',
+      color,
+    });
+  }
+  const offset = isHighWater ? -EXTREME_LABEL_GAP - getLinesHeight(lines) : EXTREME_LABEL_GAP;
+  return createLabel(geometry, lines, geometry.getX(timeMs), geometry.getY(heightM) + offset);
+}
+
+/** In order of precedence. */
+function placeAccessLabels(
+  geometry: CurveGeometry,
+  { height, timeZone, extremes }: TideCurveLayoutOptions,
+  { windows, requiredHeightM }: CurveAccess,
+  { formatter, i18n }: Locale,
+): CurveLabel[] {
+  const t = i18n.getFixedT(null, 'drawings');
+  const formatTime = (timeMs: number): string =>
+    formatter.formatWallTime(roundToMinute(timeMs), timeZone);
+  const requiredY = requiredHeightM === null ? Infinity : geometry.getY(requiredHeightM);
+
+  function placeHighWaterLabel({ timeMs, heightM }: CurveExtreme): CurveLabel {
+    const heightText = formatter.formatLength(heightM, 'down');
+    const lines: LabelLine[] = [
+      { text: formatTime(timeMs), size: 13, weight: 'medium', color: 'textSecondary' },
+      { text: heightText, size: 13, weight: 'semibold', color: 'textPrimary' },
+    ];
+    const peakY = geometry.getY(heightM);
+    const top = peakY - EXTREME_LABEL_GAP + 2 - getLinesHeight(lines);
+    const isCrossedByLine = requiredY > top && requiredY < peakY;
+    const shift = isCrossedByLine ? requiredY - peakY + 3 : 0;
+    return createLabel(geometry, lines, geometry.getX(timeMs), top + shift);
+  }
+
+  function placeLowWaterLabel({ timeMs, heightM }: CurveExtreme): CurveLabel {
+    const text = t('curve.lowWater', { height: formatter.formatLength(heightM, 'down') });
+    const line: LabelLine = { text, size: 13, weight: 'semibold', color: 'onWater' };
+    return createLabel(geometry, [line], geometry.getX(timeMs), height - LOW_LABEL_INSET);
+  }
+
+  const highWaterLabels = extremes.filter((entry) => entry.isHighWater).map(placeHighWaterLabel);
+  const requiredText = requiredHeightM !== null && formatter.formatLength(requiredHeightM, 'up');
+  const requiredLabels = requiredText
+    ? placeLevelLabel(
+        geometry,
+        [t('curve.heightNeeded', { height: requiredText }), requiredText],
+        requiredY,
+        'below',
+        highWaterLabels,
+      )
+    : [];
+  return [
+    ...placeWindowLabels(geometry, windows, height - WINDOW_LABEL_INSET, formatTime),
+    ...highWaterLabels,
+    ...requiredLabels,
+    ...extremes.filter((entry) => !entry.isHighWater).map(placeLowWaterLabel),
+  ];
+}
