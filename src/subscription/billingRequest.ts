@@ -1,12 +1,21 @@
 import { BillingError, type BillingFailure } from '@/services/Billing';
-import { MS_PER_SECOND } from '@/time/durations';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@/time/durations';
 
-export const BILLING_TIMEOUT_MS = 15 * MS_PER_SECOND;
+export const OFFER_TIMEOUT_MS = 15 * MS_PER_SECOND;
+/** For requests that may show a sign-in or payment dialog. */
+export const DIALOG_TIMEOUT_MS = MS_PER_MINUTE;
 
-/** Only for requests that show no system dialog, where the user may take any time. */
-export function applyBillingTimeout<Result>(request: Promise<Result>): Promise<Result> {
+export type BillingOutcome =
+  'purchased' | 'restored' | 'nothingToRestore' | 'saveFailed' | BillingFailure;
+
+/** Resolves with `timeoutResult` after `timeoutMs`. The request itself keeps running. */
+export function applyTimeout<Result>(
+  request: Promise<Result>,
+  timeoutMs: number,
+  timeoutResult: Result,
+): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new BillingError('unreachable')), BILLING_TIMEOUT_MS);
+    const timer = setTimeout(() => resolve(timeoutResult), timeoutMs);
     void request.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }

@@ -1,10 +1,16 @@
-import type { Entitlement, SubscriptionOffer } from '@/services/Billing';
+import type { BillingFailure, Entitlement, SubscriptionOffer } from '@/services/Billing';
 import type { Services } from '@/services/Services';
 import { deriveObservable, type Observable } from '@/storage/observable';
 import { loadStoredValue } from '@/storage/storedValue';
 import { floorToMinute, MS_PER_HOUR } from '@/time/durations';
 
-import { applyBillingTimeout } from './billingRequest';
+import {
+  applyTimeout,
+  DIALOG_TIMEOUT_MS,
+  getBillingFailure,
+  OFFER_TIMEOUT_MS,
+  type BillingOutcome,
+} from './billingRequest';
 import {
   applyBillingAnswer,
   entitlementCacheSchema,
@@ -21,9 +27,9 @@ export interface SubscriptionStore {
   /** Whether times and tides may be shown. */
   readonly isUnlocked: Observable<boolean>;
   startTrial(): Promise<void>;
-  getOffer(): Promise<SubscriptionOffer>;
-  purchase(): Promise<void>;
-  restore(): Promise<void>;
+  getOffer(): Promise<SubscriptionOffer | BillingFailure>;
+  purchase(): Promise<BillingOutcome>;
+  restore(): Promise<BillingOutcome>;
   start(): () => void;
 }
 
@@ -60,6 +66,23 @@ export async function createSubscriptionStore({
     await cache.updateValue((current) => applyBillingAnswer(current, answer, getNowMs()));
   }
 
+  function settleRequest(
+    request: Promise<Entitlement | null>,
+    successOutcome: BillingOutcome,
+  ): Promise<BillingOutcome> {
+    return request.then(
+      (answer) =>
+        saveAnswer(answer).then(
+          () =>
+            answer?.state === 'active' && isUnlocked.getValue()
+              ? successOutcome
+              : 'nothingToRestore',
+          () => 'saveFailed',
+        ),
+      getBillingFailure,
+    );
+  }
+
   async function refreshStatus(): Promise<void> {
     lastRefresh = { timeMs: getNowMs(), wasUnlocked: isUnlocked.getValue() };
     const requestIndex = ++answerCount;
@@ -92,9 +115,13 @@ export async function createSubscriptionStore({
     entitlement,
     isUnlocked,
     startTrial: async () => saveAnswer(await billing.startTrial()),
-    getOffer: () => applyBillingTimeout(billing.getOffer()),
-    purchase: async () => saveAnswer(await billing.purchase()),
-    restore: async () => saveAnswer(await billing.restore()),
+    getOffer: () =>
+      applyTimeout(billing.getOffer().catch(getBillingFailure), OFFER_TIMEOUT_MS, 'unreachable'),
+    // An answer that arrives after the timeout is still saved.
+    purchase: () =>
+      applyTimeout(settleRequest(billing.purchase(), 'purchased'), DIALOG_TIMEOUT_MS, 'pending'),
+    restore: () =>
+      applyTimeout(settleRequest(billing.restore(), 'restored'), DIALOG_TIMEOUT_MS, 'unreachable'),
     start() {
       recordClockReading();
       refreshInBackground();
