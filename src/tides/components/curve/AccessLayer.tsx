@@ -23,7 +23,7 @@ const MIN_WINDOW_WIDTH = 3;
 
 /** Green is clipped to the windows, so deep water behind a shut gate never looks passable. */
 export function AccessLayer({ geometry, access, baseY }: AccessLayerProps): ReactElement {
-  const { width, period, plotTop, areaPath, outlinePath, getX, getY, getHeightM } = geometry;
+  const { width, period, plotTop, areaPath, outlinePath, getX, getY, getOutlineY } = geometry;
   const colors = useColors();
   const id = useSvgId();
   const requiredY = access.requiredHeightM === null ? null : getY(access.requiredHeightM);
@@ -34,7 +34,7 @@ export function AccessLayer({ geometry, access, baseY }: AccessLayerProps): Reac
   const edges = access.windows
     .flatMap(({ startMs, endMs }) => [startMs, endMs])
     .filter((timeMs) => timeMs > period.startMs && timeMs < period.endMs)
-    .map((timeMs) => ({ x: getX(timeMs), y: getY(getHeightM(timeMs)) }));
+    .map((timeMs) => ({ x: getX(timeMs), y: getOutlineY(timeMs) }));
   const dots = edges.filter(
     (edge, index) => index === 0 || edge.x - edges[index - 1].x > 2 * DOT_RADIUS,
   );

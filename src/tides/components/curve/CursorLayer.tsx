@@ -23,7 +23,7 @@ const LABEL_CLEARANCE = 1;
 export function CursorLayer({ geometry, cursor, labels, baseY }: CursorLayerProps): ReactElement {
   const colors = useColors();
   const x = geometry.getX(cursor.timeMs);
-  const y = geometry.getY(geometry.getHeightM(cursor.timeMs));
+  const y = geometry.getOutlineY(cursor.timeMs);
   const crossedLabels = labels
     .filter(({ left, right }) => left - LABEL_CLEARANCE < x && x < right + LABEL_CLEARANCE)
     .sort((first, second) => first.top - second.top);

@@ -28,6 +28,18 @@ interface GroundingCurveProps extends CurveProps {
   readonly agroundIntervals: readonly Interval[];
 }
 
+type GroundingLayoutOptions = Pick<
+  Required<GroundingCurveProps>,
+  | 'width'
+  | 'height'
+  | 'period'
+  | 'model'
+  | 'allowance'
+  | 'floatHeightM'
+  | 'seabedHeightM'
+  | 'floatLabel'
+>;
+
 interface GroundingLayout {
   readonly geometry: CurveGeometry;
   readonly labels: readonly CurveLabel[];
@@ -56,7 +68,8 @@ export function GroundingCurve({
   period,
   timeZone,
   position,
-  getHeightM,
+  model,
+  allowance,
   floatHeightM,
   seabedHeightM,
   floatLabel,
@@ -69,7 +82,8 @@ export function GroundingCurve({
     width,
     height,
     period,
-    getHeightM,
+    model,
+    allowance,
     floatHeightM,
     seabedHeightM,
     floatLabel,
@@ -93,18 +107,17 @@ export function GroundingCurve({
   );
 }
 
-function computeLayout(
-  options: Pick<CurveGeometry, 'width' | 'height' | 'period' | 'getHeightM'> &
-    Pick<GroundingCurveProps, 'floatHeightM' | 'seabedHeightM' | 'floatLabel'>,
-): GroundingLayout {
-  const { width, height, period, getHeightM, floatHeightM, seabedHeightM, floatLabel } = options;
+function computeLayout(options: GroundingLayoutOptions): GroundingLayout {
+  const { width, height, period, model, allowance, floatHeightM, seabedHeightM, floatLabel } =
+    options;
   const seabedY = height - SEABED_STRIP_HEIGHT;
   const geometry = createCurveGeometry({
     width,
     height,
     period,
-    // A dry seabed has no water below it.
-    getHeightM: (timeMs) => Math.max(getHeightM(timeMs), seabedHeightM),
+    model,
+    allowance,
+    floorHeightM: seabedHeightM,
     plotTop: PLOT_TOP,
     plotBottom: seabedY,
     includedHeightsM: [seabedHeightM, floatHeightM],

@@ -8,7 +8,7 @@ import { useColors } from '@/ui/hooks/useColors';
 
 import { AccessLayer } from './AccessLayer';
 import { CurveFrame } from './CurveFrame';
-import type { CurveAccess, CurveExtreme, CurveProps } from './curveTypes';
+import type { CurveAccess, CurveProps } from './curveTypes';
 import { listHourTicks } from './hourTicks';
 import { LabelLayer } from './LabelLayer';
 import { findNights, MoonSymbol, NightLayer } from './NightLayer';
@@ -16,8 +16,6 @@ import { computeTideCurveLayout, type TideCurveLayout } from './tideCurveLayout'
 import { WaterLayer } from './WaterLayer';
 
 interface TideCurveProps extends CurveProps {
-  /** The high and low waters inside `period`. */
-  readonly extremes: readonly CurveExtreme[];
   /** Adds each extreme's height to its time. A curve with `access` always shows heights. */
   readonly hasHeightLabels?: boolean;
   readonly access?: CurveAccess;
@@ -27,7 +25,6 @@ interface StaticLayersProps {
   readonly layout: TideCurveLayout;
   readonly timeZone: string;
   readonly position: Position;
-  readonly extremes: readonly CurveExtreme[];
   readonly access?: CurveAccess;
 }
 
@@ -43,8 +40,8 @@ export function TideCurve({
   period,
   timeZone,
   position,
-  getHeightM,
-  extremes,
+  model,
+  allowance,
   hasHeightLabels = false,
   access,
   cursor,
@@ -53,32 +50,27 @@ export function TideCurve({
 }: TideCurveProps): ReactElement {
   const locale = useLocale();
   const layout = computeTideCurveLayout(
-    { width, height, period, timeZone, getHeightM, extremes, hasHeightLabels, access },
+    { width, height, period, timeZone, model, allowance, hasHeightLabels, access },
     locale,
   );
   return (
     <CurveFrame
-      {...layout}
+      geometry={layout.geometry}
+      labels={layout.labels}
+      baseY={layout.baseY}
       cursor={cursor}
       onScrub={onScrub}
       accessibilityLabel={accessibilityLabel}
     >
-      <StaticLayers
-        layout={layout}
-        timeZone={timeZone}
-        position={position}
-        extremes={extremes}
-        access={access}
-      />
+      <StaticLayers layout={layout} timeZone={timeZone} position={position} access={access} />
     </CurveFrame>
   );
 }
 
 function StaticLayers({
-  layout: { geometry, labels, baseY },
+  layout: { geometry, extremes, labels, baseY },
   timeZone,
   position,
-  extremes,
   access,
 }: StaticLayersProps): ReactElement {
   const colors = useColors();

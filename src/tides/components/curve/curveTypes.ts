@@ -1,6 +1,9 @@
 import type { Position } from '@/geo/position';
 import type { Interval } from '@/time/intervals';
 
+import type { LowWaterAllowance } from '../../allowance';
+import type { TideModel } from '../../tideModel';
+
 export interface CurveCursorState {
   readonly timeMs: number;
   /** The capsule's text. */
@@ -14,18 +17,13 @@ export interface CurveProps {
   readonly timeZone: string;
   /** Gives the hours of darkness. */
   readonly position: Position;
-  /** The static layers are redrawn when the identity of this function changes. */
-  readonly getHeightM: (timeMs: number) => number;
+  readonly model: TideModel;
+  /** Lowers the curve while it applies. Tide tables pass null. */
+  readonly allowance: LowWaterAllowance | null;
   readonly cursor: CurveCursorState | null;
   /** Without it the curve is an image. */
   readonly onScrub?: (timeMs: number) => void;
   readonly accessibilityLabel: string;
-}
-
-export interface CurveExtreme {
-  readonly timeMs: number;
-  readonly heightM: number;
-  readonly isHighWater: boolean;
 }
 
 export interface CurveWindow extends Interval {

@@ -1,6 +1,8 @@
 import type { Locale } from '@/i18n/locale';
 import { roundToMinute } from '@/time/durations';
 
+import { getReductionM } from '../../allowance';
+import { findTideExtremes, type TideExtreme } from '../../extremes';
 import { createCurveGeometry, type CurveGeometry } from './curveGeometry';
 import {
   createLabel,
@@ -11,20 +13,20 @@ import {
   type CurveLabel,
   type LabelLine,
 } from './curveLabels';
-import type { CurveAccess, CurveExtreme, CurveProps } from './curveTypes';
+import type { CurveAccess, CurveProps } from './curveTypes';
 
-export interface TideCurveLayoutOptions extends Pick<
+interface TideCurveLayoutOptions extends Pick<
   CurveProps,
-  'width' | 'period' | 'timeZone' | 'getHeightM'
+  'width' | 'period' | 'timeZone' | 'model' | 'allowance'
 > {
   readonly height: number;
-  readonly extremes: readonly CurveExtreme[];
   readonly hasHeightLabels: boolean;
   readonly access?: CurveAccess;
 }
 
 export interface TideCurveLayout {
   readonly geometry: CurveGeometry;
+  readonly extremes: readonly TideExtreme[];
   readonly labels: readonly CurveLabel[];
   /** The bottom of the window bars and of the cursor's line. */
   readonly baseY: number;
@@ -45,22 +47,28 @@ export function computeTideCurveLayout(
   options: TideCurveLayoutOptions,
   locale: Locale,
 ): TideCurveLayout {
-  const { width, height, period, getHeightM, access } = options;
+  const { width, height, period, model, allowance, access } = options;
   const requiredHeightM = access?.requiredHeightM ?? null;
   const geometry = createCurveGeometry({
     width,
     height,
     period,
-    getHeightM,
+    model,
+    allowance,
     plotTop: PLOT_TOP,
     plotBottom: height - PLOT_BOTTOM_INSET,
     includedHeightsM: requiredHeightM === null ? [] : [requiredHeightM],
   });
+  const extremes = findTideExtremes(model, period).map((extreme) => ({
+    ...extreme,
+    heightM: extreme.heightM - getReductionM(allowance, extreme.timeMs),
+  }));
   const labels = access
-    ? placeAccessLabels(geometry, options, access, locale)
-    : options.extremes.map((extreme) => placeExtremeLabel(geometry, options, extreme, locale));
+    ? placeAccessLabels(geometry, options.timeZone, extremes, access, locale)
+    : extremes.map((extreme) => placeExtremeLabel(geometry, options, extreme, locale));
   return {
     geometry,
+    extremes,
     labels: removeCollidingLabels(labels),
     baseY: height - (access ? WINDOW_BAR_INSET : AXIS_INSET),
   };
@@ -69,9 +77,10 @@ export function computeTideCurveLayout(
 function placeExtremeLabel(
   geometry: CurveGeometry,
   { timeZone, hasHeightLabels }: TideCurveLayoutOptions,
-  { timeMs, heightM, isHighWater }: CurveExtreme,
+  { timeMs, heightM, kind }: TideExtreme,
   { formatter }: Locale,
 ): CurveLabel {
+  const isHighWater = kind === 'high';
   const color = isHighWater ? 'textPrimary' : 'onWater';
   const timeText = formatter.formatWallTime(roundToMinute(timeMs), timeZone);
   const lines: LabelLine[] = [{ text: timeText, size: 15, weight: 'semibold', color }];
@@ -90,7 +99,8 @@ function placeExtremeLabel(
 /** In order of precedence. */
 function placeAccessLabels(
   geometry: CurveGeometry,
-  { height, timeZone, extremes }: TideCurveLayoutOptions,
+  timeZone: string,
+  extremes: readonly TideExtreme[],
   { windows, requiredHeightM }: CurveAccess,
   { formatter, i18n }: Locale,
 ): CurveLabel[] {
@@ -99,7 +109,7 @@ function placeAccessLabels(
     formatter.formatWallTime(roundToMinute(timeMs), timeZone);
   const requiredY = requiredHeightM === null ? Infinity : geometry.getY(requiredHeightM);
 
-  function placeHighWaterLabel({ timeMs, heightM }: CurveExtreme): CurveLabel {
+  function placeHighWaterLabel({ timeMs, heightM }: TideExtreme): CurveLabel {
     const heightText = formatter.formatLength(heightM, 'down');
     const lines: LabelLine[] = [
       { text: formatTime(timeMs), size: 13, weight: 'medium', color: 'textSecondary' },
@@ -112,13 +122,13 @@ function placeAccessLabels(
     return createLabel(geometry, lines, geometry.getX(timeMs), top + shift);
   }
 
-  function placeLowWaterLabel({ timeMs, heightM }: CurveExtreme): CurveLabel {
+  function placeLowWaterLabel({ timeMs, heightM }: TideExtreme): CurveLabel {
     const text = t('curve.lowWater', { height: formatter.formatLength(heightM, 'down') });
     const line: LabelLine = { text, size: 13, weight: 'semibold', color: 'onWater' };
-    return createLabel(geometry, [line], geometry.getX(timeMs), height - LOW_LABEL_INSET);
+    return createLabel(geometry, [line], geometry.getX(timeMs), geometry.height - LOW_LABEL_INSET);
   }
 
-  const highWaterLabels = extremes.filter((entry) => entry.isHighWater).map(placeHighWaterLabel);
+  const highWaterLabels = extremes.filter(({ kind }) => kind === 'high').map(placeHighWaterLabel);
   const requiredText = requiredHeightM !== null && formatter.formatLength(requiredHeightM, 'up');
   const requiredLabels = requiredText
     ? placeLevelLabel(
@@ -130,9 +140,9 @@ function placeAccessLabels(
       )
     : [];
   return [
-    ...placeWindowLabels(geometry, windows, height - WINDOW_LABEL_INSET, formatTime),
+    ...placeWindowLabels(geometry, windows, geometry.height - WINDOW_LABEL_INSET, formatTime),
     ...highWaterLabels,
     ...requiredLabels,
-    ...extremes.filter((entry) => !entry.isHighWater).map(placeLowWaterLabel),
+    ...extremes.filter(({ kind }) => kind === 'low').map(placeLowWaterLabel),
   ];
 }
