@@ -1,1 +1,10 @@
-export const coastline = {};
+export const coastline = {
+  attribution: '© OpenStreetMap contributors, IGN, CBS',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  pinDrop: {
+    title: 'Place the pin',
+    hint: 'Move the chart under the pin.',
+    confirm: 'Use this position',
+  },
+};

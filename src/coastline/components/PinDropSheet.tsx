@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Position } from '@/geo/position';
+import { useLocale } from '@/i18n/hooks/useLocale';
+import { AppText } from '@/ui/components/AppText';
+import { Button } from '@/ui/components/Button';
+import { ModalSheet } from '@/ui/components/ModalSheet';
+import { useLayout } from '@/ui/hooks/useLayout';
+import { GUTTER, SPACING } from '@/ui/theme/metrics';
+
+import { formatPosition } from '../formatPosition';
+import { useViewportController } from '../hooks/useViewportController';
+import { createLabelSpace } from '../labelPlacement';
+import { unprojectPoint } from '../mercator';
+import { layOutPlaceLabels } from '../placeLabels';
+import { createViewport, DEFAULT_VIEWPORT, isOnChart, type Size } from '../viewport';
+import { Attribution } from './Attribution';
+import { Crosshair } from './Crosshair';
+import { InteractiveCoastlineView } from './InteractiveCoastlineView';
+import { PlaceNames } from './PlaceNames';
+import { ZoomControl } from './ZoomControl';
+
+interface PinDropSheetProps {
+  readonly isVisible: boolean;
+  readonly initialPosition: Position | null;
+  onConfirm(position: Position): void;
+  onClose(): void;
+}
+
+const INITIAL_ZOOM = 11;
+
+/** The user moves the chart under a fixed pin. */
+export function PinDropSheet({ isVisible, ...props }: PinDropSheetProps): ReactElement | null {
+  const { t } = useTranslation('coastline');
+  if (!isVisible) return null;
+  return (
+    <ModalSheet title={t('pinDrop.title')} isFullHeight onClose={props.onClose}>
+      <PinDropContent initialPosition={props.initialPosition} onConfirm={props.onConfirm} />
+    </ModalSheet>
+  );
+}
+
+function PinDropContent({
+  initialPosition,
+  onConfirm,
+}: Pick<PinDropSheetProps, 'initialPosition' | 'onConfirm'>): ReactElement {
+  const { t } = useTranslation('coastline');
+  const { language } = useLocale();
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.md;
+  // The chart is as tall as the window and centred in its frame, so it needs no measuring.
+  const size: Size = { width: useLayout().screenWidth, height: useWindowDimensions().height };
+  const controller = useViewportController(
+    initialPosition && isOnChart(initialPosition)
+      ? createViewport(initialPosition, INITIAL_ZOOM)
+      : DEFAULT_VIEWPORT,
+    size,
+  );
+  const { viewport, liveViewport } = controller;
+  return (
+    <>
+      <View style={styles.frame}>
+        <View style={styles.centred}>
+          <InteractiveCoastlineView controller={controller}>
+            <PlaceNames
+              labels={layOutPlaceLabels(viewport, size, language, createLabelSpace(size))}
+            />
+          </InteractiveCoastlineView>
+        </View>
+        <View style={styles.centred}>
+          <Crosshair />
+        </View>
+        <View style={styles.zoomControl}>
+          <ZoomControl controller={controller} focus={{ x: size.width / 2, y: size.height / 2 }} />
+        </View>
+        <Attribution style={styles.attribution} />
+      </View>
+      <View style={[styles.footer, { paddingBottom }]}>
+        <View>
+          <AppText variant="label" align="center" aria-live="polite">
+            {formatPosition(unprojectPoint(viewport), language)}
+          </AppText>
+          <AppText color="textSecondary" align="center">
+            {t('pinDrop.hint')}
+          </AppText>
+        </View>
+        <Button
+          label={t('pinDrop.confirm')}
+          onPress={() => onConfirm(unprojectPoint(liveViewport.get()))}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  centred: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  zoomControl: { position: 'absolute', right: GUTTER, bottom: GUTTER },
+  attribution: { position: 'absolute', left: SPACING.sm, bottom: SPACING.xs },
+  footer: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingTop: SPACING.md },
+});
