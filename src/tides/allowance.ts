@@ -37,14 +37,19 @@ export function computeReductionM(reading: AllowanceReading): number {
   return Math.max(0, reductionM);
 }
 
-/** Returns the allowance for the 24 hours from `nowMs`, or null when it would reduce nothing. */
+/** The 24 hours that an allowance entered at `nowMs` covers. */
+export function getAllowancePeriod(nowMs: number): Interval {
+  const startMs = floorToMinute(nowMs);
+  return { startMs, endMs: startMs + MS_PER_DAY };
+}
+
+/** Returns null when `reading` would reduce nothing. */
 export function createAllowance(
   reading: AllowanceReading,
   nowMs: number,
 ): LowWaterAllowance | null {
   const reductionM = computeReductionM(reading);
-  const startMs = floorToMinute(nowMs);
-  return reductionM > 0 ? { startMs, endMs: startMs + MS_PER_DAY, reductionM, reading } : null;
+  return reductionM > 0 ? { ...getAllowancePeriod(nowMs), reductionM, reading } : null;
 }
 
 export function getReductionM(allowance: LowWaterAllowance | null, timeMs: number): number {

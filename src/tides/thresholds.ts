@@ -47,6 +47,12 @@ function findWindows(
   period: Interval,
   isAccepted: (heightM: number) => boolean,
 ): Interval[] {
+  // A threshold outside the tide's bounds, such as a deep lock sill, needs no curve.
+  const isOpenAtLowerBound = isAccepted(model.z0M - model.maxDeviationM);
+  if (isOpenAtLowerBound === isAccepted(model.z0M + model.maxDeviationM)) {
+    const { startMs, endMs } = period;
+    return isOpenAtLowerBound && startMs < endMs ? [{ startMs, endMs }] : [];
+  }
   const isOpenAt = (timeMs: number): boolean => isAccepted(getCurveHeight(model, timeMs));
   const pieceEnds = [
     ...listTurningPoints(model, period),

@@ -28,6 +28,23 @@ const NODAL_SERIES = Object.entries({
   Mf: { f: [1.084, 0.415, 0.039], u: [0, -23.7, 2.7, -0.4] },
 });
 
+/** Covers the `rws` profile too, in which S2 takes a part of the factor of M2. */
+const MIN_FACTOR_BOUND = 1.04;
+
+const MAX_FUNDAMENTAL_FACTORS = Object.fromEntries(
+  NODAL_SERIES.map(([name, { f }]) => [name, f.reduce((sum, value) => sum + Math.abs(value), 0)]),
+);
+
+/** An upper bound of each constituent's nodal factor at any date. */
+export const MAX_NODAL_FACTORS = CONSTITUENTS.map(({ nodalTerms }) => {
+  const product = nodalTerms.reduce(
+    (bound, { fundamental, multiplier }) =>
+      bound * MAX_FUNDAMENTAL_FACTORS[fundamental] ** Math.abs(multiplier),
+    1,
+  );
+  return Math.max(MIN_FACTOR_BOUND, product);
+});
+
 const MAX_CACHED_INSTANT_COUNT = 256;
 const getCachedPhasors = createBoundedCache<Phasors>(MAX_CACHED_INSTANT_COUNT);
 const phasorsByProfile: Record<NodalProfile, Map<number, Phasors>> = {

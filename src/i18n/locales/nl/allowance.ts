@@ -1,4 +1,35 @@
 import type { Translation } from '../../Translation';
 import type { allowance as english } from '../en/allowance';
 
-export const allowance: Translation<typeof english> = {};
+export const allowance: Translation<typeof english> = {
+  title: 'Verlaging',
+  intro: 'Hoge luchtdruk of aflandige wind houdt de zee onder de voorspelling.',
+  source: {
+    barometer: 'Barometer',
+    gauge: 'Peilschaal',
+  },
+  pressure: {
+    label: 'Luchtdruk',
+    hint: '1 cm minder water per hPa boven {{pressure}}',
+  },
+  gauge: {
+    label: 'Onder de voorspelling',
+    hint: 'Hoogte uit de tafel min de afgelezen stand',
+  },
+  preview: {
+    less: '{{height}} minder water',
+    none: 'Geen verlaging',
+    until: '24 uur lang, tot {{time}}',
+    neverAdds: 'Halftide rekent nooit op extra water.',
+    prediction: 'Voorspelling',
+  },
+  scope:
+    'Ze geldt voor elk dieptevenster, deuren die op waterstand werken, water onder de kiel, widgets en meldingen. Gepubliceerde openingstijden, getijtafels en bewaarde peilingen veranderen niet.',
+  clear: 'Verlaging verwijderen',
+  notice: {
+    title: 'Rekent met {{height}} minder water',
+    until: 'Tot {{time}}',
+    add: 'Reken met hoge druk of wind',
+  },
+  notInTables: '{{height}}, niet toegepast op getijtafels',
+};

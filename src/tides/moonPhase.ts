@@ -1,0 +1,33 @@
+import { getMoonIllumination } from 'suncalc';
+
+import type { Interval } from '@/time/intervals';
+
+const PRINCIPAL_PHASES = ['new', 'firstQuarter', 'full', 'lastQuarter'] as const;
+const INTERMEDIATE_PHASES = [
+  'waxingCrescent',
+  'waxingGibbous',
+  'waningGibbous',
+  'waningCrescent',
+] as const;
+
+export interface MoonPhase {
+  readonly name: (typeof PRINCIPAL_PHASES | typeof INTERMEDIATE_PHASES)[number];
+  /** True on the one day on which a quarter begins. */
+  readonly isPrincipal: boolean;
+  /** 0 at new moon and 0.5 at full moon. */
+  readonly cycleFraction: number;
+}
+
+export function findMoonPhase(day: Interval): MoonPhase {
+  const startQuarter = Math.floor(4 * getCycleFraction(day.startMs));
+  const endQuarter = Math.floor(4 * getCycleFraction(day.endMs));
+  if (startQuarter !== endQuarter) {
+    return { name: PRINCIPAL_PHASES[endQuarter], isPrincipal: true, cycleFraction: endQuarter / 4 };
+  }
+  const cycleFraction = getCycleFraction((day.startMs + day.endMs) / 2);
+  return { name: INTERMEDIATE_PHASES[endQuarter], isPrincipal: false, cycleFraction };
+}
+
+function getCycleFraction(timeMs: number): number {
+  return getMoonIllumination(new Date(timeMs)).phase % 1;
+}

@@ -1,0 +1,59 @@
+import { computeDistanceNm, type Position } from '@/geo/position';
+import { REGIONS, type Region } from '@/geo/regions';
+import { createSearchKey, matchesSearch, parseSearchTerms } from '@/i18n/search';
+
+import type { ReferencePoint } from './referencePointSchema';
+
+export interface PointGroup {
+  readonly key: Region | 'recent' | 'nearest';
+  readonly points: readonly ReferencePoint[];
+}
+
+export interface SearchablePoint {
+  readonly point: ReferencePoint;
+  readonly searchKey: string;
+}
+
+export interface PointFilter {
+  readonly query: string;
+  readonly region: Region | null;
+}
+
+/** Sorted by name, ignoring accents. */
+export function createPointIndex(points: readonly ReferencePoint[]): SearchablePoint[] {
+  return points
+    .map((point) => ({ point, searchKey: createSearchKey(point.name) }))
+    .sort((a, b) => (a.searchKey < b.searchKey ? -1 : 1));
+}
+
+export function findNearestPoints(
+  points: readonly ReferencePoint[],
+  position: Position,
+  count: number,
+): ReferencePoint[] {
+  return points
+    .map((point) => ({ point, distanceNm: computeDistanceNm(position, point) }))
+    .sort((a, b) => a.distanceNm - b.distanceNm)
+    .slice(0, count)
+    .map(({ point }) => point);
+}
+
+/** Returns the matches by region. `suggestions` come first while nothing is filtered. */
+export function groupPoints(
+  index: readonly SearchablePoint[],
+  { query, region }: PointFilter,
+  suggestions: readonly PointGroup[],
+): PointGroup[] {
+  const terms = parseSearchTerms(query);
+  const matches = index
+    .filter(({ searchKey }) => matchesSearch(searchKey, terms))
+    .map(({ point }) => point);
+  const regionGroups = (region ? [region] : REGIONS).map((key) => ({
+    key,
+    points: matches.filter((point) => point.region === key),
+  }));
+  const isFiltered = terms.length > 0 || region !== null;
+  return [...(isFiltered ? [] : suggestions), ...regionGroups].filter(
+    ({ points }) => points.length > 0,
+  );
+}
