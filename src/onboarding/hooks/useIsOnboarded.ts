@@ -1,3 +1,7 @@
+import { useObservable } from '@/storage/hooks/useObservable';
+
+import { useOnboardingStore } from './useOnboardingStore';
+
 export function useIsOnboarded(): boolean {
-  return true;
+  return useObservable(useOnboardingStore().pendingStep) === null;
 }

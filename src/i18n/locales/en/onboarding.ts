@@ -27,12 +27,14 @@ export const onboarding = {
   boat: {
     title: 'How deep is your boat?',
     subtitle: 'We work out every opening from this.',
+    useUnit: { m: 'Use metres', ft: 'Use feet' },
     askAgain: 'We couldn’t read your saved boat. Please enter it again.',
     footer: 'You can change these in Settings.',
   },
   trial: {
     title: 'Three days free',
     subtitle: 'No payment details, nothing to cancel.',
+    drawingDescription: 'A sailing boat passes over a sill with water to spare.',
     start: 'Start free trial',
     footer:
       'After that, times and tides need a yearly subscription. The chart, levels and phone numbers stay free.',

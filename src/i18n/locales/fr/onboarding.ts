@@ -31,12 +31,14 @@ export const onboarding: Translation<typeof english> = {
   boat: {
     title: 'Quel tirant d’eau\u00a0?',
     subtitle: 'Tous vos créneaux en dépendent.',
+    useUnit: { m: 'En mètres', ft: 'En pieds' },
     askAgain: 'Votre bateau enregistré est illisible. Merci de le saisir à nouveau.',
     footer: 'Vous pourrez les modifier dans Réglages.',
   },
   trial: {
     title: 'Trois jours offerts',
     subtitle: 'Sans moyen de paiement, rien à résilier.',
+    drawingDescription: 'Un voilier franchit un seuil avec de l’eau sous la quille.',
     start: 'Commencer l’essai gratuit',
     footer:
       'Ensuite, horaires et marées demandent un abonnement annuel. La carte, les cotes et les numéros restent gratuits.',

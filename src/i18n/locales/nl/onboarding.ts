@@ -30,12 +30,14 @@ export const onboarding: Translation<typeof english> = {
   boat: {
     title: 'Hoe diep steek je?',
     subtitle: 'Hiermee berekenen we elk venster.',
+    useUnit: { m: 'In meters', ft: 'In voeten' },
     askAgain: 'We konden je bewaarde boot niet lezen. Vul hem opnieuw in.',
     footer: 'Je kunt dit wijzigen in Instellingen.',
   },
   trial: {
     title: 'Drie dagen gratis',
     subtitle: 'Geen betaalgegevens, niets op te zeggen.',
+    drawingDescription: 'Een zeilboot vaart met ruim water over een drempel.',
     start: 'Start gratis proefperiode',
     footer:
       'Daarna heb je voor tijden en getijden een jaarabonnement nodig. De kaart, hoogtes en telefoonnummers blijven gratis.',

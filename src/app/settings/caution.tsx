@@ -1,0 +1,1 @@
+export { CautionScreen as default } from '@/onboarding/components/CautionScreen';
