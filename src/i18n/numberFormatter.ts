@@ -1,3 +1,7 @@
+import { CoordinateFormat } from 'coordinate-format';
+
+import type { Position } from '@/geo/position';
+
 import type { Language } from './languages';
 import { convertFromMetres, roundDecimal, type LengthUnit, type Rounding } from './lengthUnits';
 
@@ -12,6 +16,8 @@ export interface NumberFormatter {
   formatExactLength(valueM: number, rounding: Rounding): string;
   /** The initial text of a length field: up to two decimals and no unit. */
   formatLengthInput(valueM: number, rounding: Rounding): string;
+  /** Degrees and decimal minutes: "48° 37.200′ N  2° 36.000′ W". */
+  formatPosition(position: Position): string;
 }
 
 export function createNumberFormatter(language: Language, lengthUnit: LengthUnit): NumberFormatter {
@@ -37,8 +43,19 @@ export function createNumberFormatter(language: Language, lengthUnit: LengthUnit
     return `${formatConverted(valueM, 1, rounding)}\u00a0${lengthUnit}`;
   }
 
+  function formatPosition({ lat, lon }: Position): string {
+    const [lonText, latText] = new CoordinateFormat('minutes').format(
+      roundDegrees(lon),
+      roundDegrees(lat),
+    );
+    return [latText, lonText]
+      .map((text) => text.replace('.', decimalSeparator).replaceAll(' ', '\u00a0'))
+      .join('  ');
+  }
+
   return {
     lengthUnit,
+    formatPosition,
     formatDecimal,
     formatLength,
     formatLengthInput,
@@ -48,4 +65,9 @@ export function createNumberFormatter(language: Language, lengthUnit: LengthUnit
         ? `${formatLengthInput(valueM, rounding)}\u00a0m`
         : formatLength(valueM, rounding),
   };
+}
+
+/** Rounds to 0.001′ first, because CoordinateFormat would print 48° 59.9999′ as 48° 60.000′. */
+function roundDegrees(degrees: number): number {
+  return Math.round(degrees * 60_000) / 60_000;
 }

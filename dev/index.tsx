@@ -1,0 +1,40 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Suspense, use, type ReactElement } from 'react';
+
+import { createDeviceClock } from '@/adapters/createDeviceClock';
+import { createHttpDataHost } from '@/adapters/createHttpDataHost';
+import { createLocalServices } from '@/adapters/createLocalServices';
+import { Root } from '@/Root';
+
+import { isAutomated, prepareAutomation } from './browserAutomation';
+import { createDevServices } from './createDevServices';
+import { DevPanel } from './DevPanel';
+
+// The data host runs on the machine that serves this bundle.
+const hostName = Constants.expoConfig?.hostUri?.split(':')[0] ?? globalThis.location.hostname;
+
+const services = createDevServices({
+  ...createLocalServices(),
+  clock: createDeviceClock(),
+  dataHost: createHttpDataHost(`http://${hostName}:${Constants.expoConfig?.extra?.dataHostPort}`),
+});
+const preparation = prepareAutomation(services);
+
+function PreparedRoot(): ReactElement {
+  use(preparation);
+  return <Root services={services} />;
+}
+
+function DevApp(): ReactElement {
+  return (
+    <Suspense>
+      <PreparedRoot />
+      {!isAutomated() && <DevPanel services={services} />}
+    </Suspense>
+  );
+}
+
+registerRootComponent(DevApp);
