@@ -75,6 +75,8 @@ export const harbourRecordSchema = z
     /** The grade of the weakest source of a level or rule. */
     confidence: z.enum(['official', 'guide', 'informal', 'unsourced']),
     sources: z.array(sourceSchema),
+    /** For maintainers: conflicts between sources and how a value was derived. Never shown. */
+    remarks: textSchema.optional(),
     /** Only what affects safety. */
     note: z.strictObject({ en: textSchema, fr: textSchema, nl: textSchema }).optional(),
   })

@@ -1,0 +1,144 @@
+import type { Locale } from '@/i18n/locale';
+import { MS_PER_DAY } from '@/time/durations';
+import { containsTime } from '@/time/intervals';
+import { countDaysBetween } from '@/time/localDate';
+import { getLocalDate, getWallMinute } from '@/time/zones';
+
+import type { AccessState, AccessWindow, NeapingGap } from './accessWindow';
+import type { Harbour } from './harbour';
+
+/** `headline`: "Open until 09:51". `row`: "Until 09:51". `label`: "until 09:51". */
+export type StateTextStyle = 'headline' | 'row' | 'label';
+
+const EVENING_START_MIN = 18 * 60;
+
+/** Times on another date than that of `referenceMs` name their day. */
+export function describeState(
+  locale: Locale,
+  harbour: Harbour,
+  state: AccessState,
+  referenceMs: number,
+  style: StateTextStyle,
+): string {
+  const phrase = buildStatePhrase(locale, harbour, state, referenceMs, style === 'headline');
+  return style === 'label' ? phrase : capitalize(phrase);
+}
+
+/** Why a harbour is closed or has no times. Null when it is open. */
+export function describeReason(
+  locale: Locale,
+  harbour: Harbour,
+  state: AccessState,
+): string | null {
+  const t = locale.i18n.getFixedT(null, 'access');
+  if (state.status === 'open') return null;
+  if (state.status === 'noTimes') return t(`noTimesReason.${state.reason}`);
+  if (state.reason !== 'draught') return t(`closedReason.${state.reason}`);
+  const limit = locale.formatter.formatExactLength(harbour.maxDraughtM ?? 0, 'down');
+  return t('closedReason.draught', { limit });
+}
+
+/** "04:47–09:51", "about 17:05–21:28" or "locking at 10:30". */
+export function describeWindow(
+  locale: Locale,
+  harbour: Harbour,
+  window: AccessWindow,
+  referenceMs: number,
+  separator = '–',
+): string {
+  const t = locale.i18n.getFixedT(null, 'access');
+  const { formatDayTime, formatTime, formatTimeRange } = locale.formatter;
+  const { startMs, endMs, basis, isLocking } = window;
+  const precision = basis === 'rule' ? 'approximate' : 'exact';
+  const formatEdge = (timeMs: number): string =>
+    formatDayTime(timeMs, harbour.timeZone, referenceMs);
+  if (isLocking) return t(`${precision}.locking`, { time: formatTime(endMs, harbour.timeZone) });
+  if (startMs === -Infinity && endMs === Infinity) return capitalize(t('state.alwaysOpen'));
+  if (startMs === -Infinity) return t(`${precision}.until`, { time: formatEdge(endMs) });
+  if (endMs === Infinity) return t(`${precision}.from`, { time: formatEdge(startMs) });
+  // Without its days, a window of 25 hours would read as one of an hour.
+  const range =
+    endMs - startMs >= MS_PER_DAY
+      ? formatEdge(startMs) + separator + formatEdge(endMs)
+      : formatTimeRange(window, harbour.timeZone, separator);
+  return basis === 'rule' ? t('approximate.range', { range }) : range;
+}
+
+export function describeBasis(locale: Locale, harbour: Harbour, window: AccessWindow): string {
+  const t = locale.i18n.getFixedT(null, 'access');
+  return t(`${isOwnBasis(harbour, window) ? 'ownBasis' : 'basis'}.${window.basis}`);
+}
+
+/** "Go in tonight and you cannot leave until Thursday 1 July." */
+export function describeNeapingGap(
+  locale: Locale,
+  { timeZone }: Harbour,
+  { lastWindow, nextWindow }: NeapingGap,
+  nowMs: number,
+): string {
+  const t = locale.i18n.getFixedT(null, 'access');
+  const { formatDate } = locale.formatter;
+  const entryMs = containsTime(lastWindow, nowMs) ? nowMs : getFirstFiniteEdgeMs(lastWindow);
+  const entryDate = getLocalDate(entryMs, timeZone);
+  const dayCount = countDaysBetween(getLocalDate(nowMs, timeZone), entryDate);
+  const isEvening = getWallMinute(entryMs, timeZone) >= EVENING_START_MIN;
+  const when =
+    dayCount === 0
+      ? t(isEvening ? 'neaping.tonight' : 'neaping.today')
+      : t('neaping.onDate', { date: formatDate(entryDate, 'long') });
+  if (!nextWindow) return t('neaping.noNextWindow', { when });
+  const date = formatDate(getLocalDate(nextWindow.startMs, timeZone), 'long');
+  return t('neaping.until', { when, date });
+}
+
+function getFirstFiniteEdgeMs({ startMs, endMs }: AccessWindow): number {
+  return Number.isFinite(startMs) ? startMs : endMs;
+}
+
+function buildStatePhrase(
+  locale: Locale,
+  harbour: Harbour,
+  state: AccessState,
+  referenceMs: number,
+  isHeadline: boolean,
+): string {
+  const t = locale.i18n.getFixedT(null, 'access');
+  if (state.status === 'noTimes') return t('state.noTimes');
+  const window = state.status === 'open' ? state.window : state.nextWindow;
+  if (!window) {
+    const isTooDeep = state.status === 'closed' && state.reason === 'draught';
+    return t(isTooDeep && isHeadline ? 'state.closedToBoat' : 'state.closed');
+  }
+  const precision = window.basis === 'rule' ? 'approximate' : 'exact';
+  const formatEdge = (timeMs: number): { time: string } => ({
+    time: locale.formatter.formatDayTime(timeMs, harbour.timeZone, referenceMs),
+  });
+  if (window.isLocking) {
+    const key = state.status === 'closed' && isHeadline ? 'nextLocking' : 'locking';
+    return t(`${precision}.${key}`, formatEdge(window.endMs));
+  }
+  if (state.status === 'closed') return t(`${precision}.opens`, formatEdge(window.startMs));
+  if (window.endMs === Infinity) return t('state.alwaysOpen');
+  return t(`${precision}.${isHeadline ? 'openUntil' : 'until'}`, formatEdge(window.endMs));
+}
+
+function isOwnBasis(harbour: Harbour, window: AccessWindow): boolean {
+  const { governingLevel, ownFigures, timeZone } = harbour;
+  switch (window.basis) {
+    case 'rule':
+      return ownFigures.tideRule !== undefined;
+    case 'level':
+      return (
+        governingLevel !== null &&
+        (governingLevel.kind === 'berth' || `${governingLevel.kind}Level` in ownFigures)
+      );
+    case 'calendar':
+      return (ownFigures.scheduleEntries ?? []).some(
+        ({ date }) => date === getLocalDate(getFirstFiniteEdgeMs(window), timeZone),
+      );
+  }
+}
+
+function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
