@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createLengthFieldSchema, createNumberFieldSchema } from '@/i18n/fieldSchemas';
-import type { Locale } from '@/i18n/locale';
+import type { Formatter, Locale } from '@/i18n/locale';
 
 import type { AllowanceReading } from './allowance';
 
@@ -30,4 +30,21 @@ export function createAllowanceFormSchema(
       belowPredictionM: createLengthFieldSchema(locale, GAUGE_DIFFERENCE_RANGE),
     }),
   ]);
+}
+
+export function createAllowanceFormValues(
+  formatter: Formatter,
+  reading: AllowanceReading | null,
+): AllowanceFormValues {
+  return {
+    source: reading?.source ?? 'barometer',
+    pressureHpa:
+      reading?.source === 'barometer'
+        ? formatter.formatDecimal(Math.ceil(reading.pressureHpa), 0)
+        : '',
+    belowPredictionM:
+      reading?.source === 'gauge'
+        ? formatter.formatLengthInput(reading.belowPredictionM, 'up')
+        : '',
+  };
 }

@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '@/time/durations';
 import type { Interval } from '@/time/intervals';
 
 import { getCurveHeight, listTurningPoints } from './engine/curve';
@@ -41,4 +42,9 @@ export function findHeightRange(model: TideModel, period: Interval): HeightRange
     getCurveHeight(model, period.endMs),
   ];
   return { minHeightM: Math.min(...heightsM), maxHeightM: Math.max(...heightsM) };
+}
+
+/** The local slope, which within a double tide can differ from the direction of the whole tide. */
+export function isRisingAt(model: TideModel, timeMs: number): boolean {
+  return getCurveHeight(model, timeMs + MS_PER_MINUTE) > getCurveHeight(model, timeMs);
 }

@@ -2,7 +2,10 @@ import { computeDistanceNm, type Position } from '@/geo/position';
 import { REGIONS, type Region } from '@/geo/regions';
 import { createSearchKey, matchesSearch, parseSearchTerms } from '@/i18n/search';
 
+import type { TideCatalogue } from './catalogue';
 import type { ReferencePoint } from './referencePointSchema';
+
+const FALLBACK_POINT_ID = 'fr-brest';
 
 export interface PointGroup {
   readonly key: Region | 'recent' | 'nearest';
@@ -56,4 +59,15 @@ export function groupPoints(
   return [...(isFiltered ? [] : suggestions), ...regionGroups].filter(
     ({ points }) => points.length > 0,
   );
+}
+
+/** The last point that the user chose, else the nearest one, else Brest. */
+export function findDefaultPointId(
+  catalogue: TideCatalogue,
+  recentIds: readonly string[],
+  position: Position | null,
+): string {
+  const recentId = recentIds.find((id) => catalogue.getPoint(id));
+  if (recentId) return recentId;
+  return position ? findNearestPoints(catalogue.points, position, 1)[0].id : FALLBACK_POINT_ID;
 }
