@@ -25,7 +25,7 @@ import { StepFrame } from './StepFrame';
 import { TrialDrawing } from './TrialDrawing';
 
 /** What a step's other content needs, in points. Its drawing takes the rest of the window. */
-const CONTENT_HEIGHTS = { caution: 560, boat: 460, trial: 530 } as const;
+const CONTENT_HEIGHTS = { caution: 530, boat: 440, trial: 560 } as const;
 const DRAWING_HEIGHT_RANGE = { min: 190, max: 350 } as const;
 
 /** The form lives here, so that typed values survive a step back. */
@@ -58,6 +58,7 @@ export function OnboardingSteps(): ReactElement {
         <StepFrame
           key={step}
           step={step}
+          isActionPinned
           title={t('caution.title')}
           subtitle={t('caution.subtitle')}
           illustration={<CautionDrawing height={drawingHeight} />}
@@ -96,6 +97,7 @@ export function OnboardingSteps(): ReactElement {
         <StepFrame
           key={step}
           step={step}
+          isActionPinned
           title={t('trial.title')}
           subtitle={t('trial.subtitle')}
           onBack={() => setStep('boat')}

@@ -21,6 +21,8 @@ interface StepFrameProps {
   trailing?: ReactNode;
   illustration: ReactNode;
   action: ReactNode;
+  /** Keeps `action` in view. Leave it off where a keyboard could cover it. */
+  isActionPinned?: boolean;
   children: ReactNode;
 }
 
@@ -32,11 +34,13 @@ export function StepFrame({
   trailing,
   illustration,
   action,
+  isActionPinned = false,
   children,
 }: StepFrameProps): ReactElement {
   const { t } = useTranslation();
   const backgroundColor = useColors().skyGradient[0];
-  const paddingTop = Math.max(useSafeAreaInsets().top + SPACING.xs, SPACING.md);
+  const insets = useSafeAreaInsets();
+  const paddingTop = Math.max(insets.top + SPACING.xs, SPACING.md);
 
   useEffect(() => {
     if (!onBack || Platform.OS !== 'android') return undefined;
@@ -77,9 +81,14 @@ export function StepFrame({
         <StepProgress step={step} />
         <View style={[styles.side, styles.trailing]}>{trailing}</View>
       </View>
-      <ScrollBody hero={hero} footer={action}>
+      <ScrollBody hero={hero} footer={isActionPinned ? undefined : action}>
         {children}
       </ScrollBody>
+      {isActionPinned && (
+        <View style={[styles.pinnedAction, { paddingBottom: insets.bottom + GUTTER }]}>
+          {action}
+        </View>
+      )}
     </>
   );
 }
@@ -121,6 +130,7 @@ const styles = StyleSheet.create({
   trailing: { alignItems: 'flex-end' },
   progress: { flexDirection: 'row', gap: 6 },
   segment: { width: 28, height: 5, borderRadius: RADII.round },
+  pinnedAction: { paddingHorizontal: GUTTER, paddingTop: SPACING.sm },
   pendingSegment: { opacity: 0.22 },
   titles: { gap: SPACING.xs, paddingHorizontal: SPACING.xl, paddingTop: SPACING.sm },
 });

@@ -4,12 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SyncStatusRow } from '@/anchorages/components/SyncStatusRow';
 import { SubscriptionSection } from '@/subscription/components/SubscriptionSection';
 import { AppText } from '@/ui/components/AppText';
 import { ListRow } from '@/ui/components/ListRow';
 import { ScrollBody } from '@/ui/components/ScrollBody';
 import { Section } from '@/ui/components/Section';
 import { SheetScreen } from '@/ui/components/SheetScreen';
+import { DataUpdateSection } from '@/updates/components/DataUpdateSection';
 
 import { BoatSection } from './BoatSection';
 import { DisplaySection } from './DisplaySection';
@@ -33,6 +35,10 @@ export function SettingsScreen(): ReactElement {
             title={t('glance.widgets')}
             onPress={() => router.push('/widgets')}
           />
+        </Section>
+        <DataUpdateSection />
+        <Section title={t('syncTitle')}>
+          <SyncStatusRow />
         </Section>
         <Section title={t('about.title')}>
           <ListRow

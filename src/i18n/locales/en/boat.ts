@@ -4,7 +4,7 @@ export const boat = {
   margin: 'Safety margin',
   hasBoard: 'Lifting keel or board',
   hasBoardHint: 'Add a second draught',
-  boardUpDraught: 'Board-up draught',
+  boardUpDraught: 'Board up',
   boardUpHint: 'Less than the keel',
   keelRequired: 'Enter your boat’s deepest draught.',
   boardTooDeep: 'Enter less than the keel draught, {{keel}}.',

@@ -46,7 +46,7 @@ export const subscription = {
       title: 'Openings for your draught',
       detail: 'Locks, gates, sills and drying harbours',
     },
-    anchor: { title: 'Water under your keel', detail: 'When you touch and when you float again' },
+    anchor: { title: 'Water under your keel', detail: 'When you touch and when you refloat' },
     tides: { title: 'Tide tables for any date', detail: 'With coefficients, alerts and widgets' },
     offline: { title: 'No signal needed', detail: 'No account, advertising or trackers' },
   },
