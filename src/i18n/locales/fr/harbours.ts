@@ -1,4 +1,196 @@
 import type { Translation } from '../../Translation';
 import type { harbours as english } from '../en/harbours';
 
-export const harbours: Translation<typeof english> = {};
+export const harbours: Translation<typeof english> = {
+  contactOffice: 'Voir capitainerie',
+  ownFigure: 'Votre donnée',
+  caution:
+    'Une aide à la préparation, pas un document nautique. Vérifiez auprès des annuaires officiels et de la capitainerie.',
+  level: {
+    sill: 'Seuil {{height}}',
+    approach: 'Chenal {{height}}',
+    bottom: 'Fond {{height}}',
+    berth: 'Votre place {{height}}',
+    dries: 'Découvre de {{height}}',
+  },
+  overLevel: {
+    sill: 'sur le seuil',
+    approach: 'dans le chenal',
+    bottom: 'd’eau',
+    berth: 'à votre place',
+  },
+  dry: {
+    sill: 'le seuil est à sec',
+    approach: 'le chenal est à sec',
+    bottom: 'le port est à sec',
+    berth: 'votre place est à sec',
+  },
+  favourite: {
+    add: 'Ajouter {{name}} aux favoris',
+    remove: 'Retirer {{name}} des favoris',
+  },
+  list: {
+    title: 'Ports',
+    search: 'Rechercher par nom',
+    region: 'Région',
+    group: {
+      favourites: 'Favoris',
+      nearby: 'À proximité',
+      others: 'Autres ports',
+      all: 'De A à Z',
+    },
+    barLegend: 'Aujourd’hui, 00–24 h',
+    next: 'puis {{times}}',
+    emptyTitle: 'Aucun port trouvé',
+    emptyMessage:
+      'Vérifiez l’orthographe et les filtres. Seuls les ports à écluse, à porte, à seuil ou d’échouage sont listés.',
+    showAll: 'Afficher tous les ports',
+    addHarbour: 'Ajouter votre propre port',
+  },
+  summary: {
+    details: 'Fiche du port',
+    call: 'Appeler',
+  },
+  answer: {
+    timeLeft: 'Encore {{duration}}',
+    timeToWait: '{{duration}} d’attente',
+    noTimes: 'Pas d’horaires',
+    windowCount: '{{number}} créneaux',
+    depthNotChecked: 'profondeur non vérifiée',
+    marginal: 'très juste',
+    withAllowance: 'décote appliquée',
+  },
+  curve: {
+    now: 'Maintenant {{time}}',
+    label: 'Courbe de marée du {{date}}. {{windows}}',
+  },
+  notice: {
+    neaping: 'Risque de rester bloqué en mortes-eaux',
+    boardUp: 'Horaires dérive haute, {{draught}}',
+    addFigures: 'Ajoutez les données vous-même',
+    addFiguresDetail:
+      'Saisissez une cote ou des horaires tirés de votre almanach ou donnés par la capitainerie.',
+  },
+  section: {
+    at: 'À {{time}}',
+    tide: 'Marée {{height}}',
+    draught: 'tirant d’eau',
+    underKeel: 'sous la quille',
+    margin: 'Pied de pilote {{margin}}',
+    short: 'manquant',
+    tideNeeded: '{{height}} de marée',
+    forYourBoat: 'pour passer',
+    spoken: {
+      rising: 'La marée est à {{height}} et monte.',
+      falling: 'La marée est à {{height}} et descend.',
+      clear: 'Vous avez {{clearance}} sous la quille.',
+      short: 'Il manque {{shortfall}} pour votre tirant d’eau et votre pied de pilote.',
+      barred: 'Il y a assez d’eau, mais le port est fermé.',
+    },
+  },
+  days: {
+    today: 'Auj.',
+    noAccess: 'Aucun accès pour votre bateau',
+  },
+  windows: {
+    open: 'Ouvert',
+    ended: 'Terminé',
+    peakDepth: 'jusqu’à {{depth}} {{level}}',
+    marginal: 'Très juste\u00a0: la marée couvre à peine votre pied de pilote',
+    impassable: 'Ouvert, mais infranchissable pour votre bateau',
+    opening: {
+      lock: 'Écluse\u00a0: {{times}}',
+      gate: 'Porte\u00a0: {{times}}',
+      harbour: 'Port\u00a0: {{times}}',
+    },
+    depthNotChecked: 'Profondeur non vérifiée',
+    depthNotCheckedDetail:
+      'Ces horaires ne tiennent pas compte de votre tirant d’eau. Consultez votre carte.',
+  },
+  boardUp: {
+    title: 'Dérive haute',
+    detail: 'Tirant d’eau de {{draught}} sur cette page',
+  },
+  week: {
+    title: '7 prochains jours',
+    titleFrom: '7 jours à partir du {{date}}',
+    legend: 'Ouvert pour vous',
+    coefficientColumn: 'Coef',
+    coefficient: 'Coefficient {{coefficient}}',
+  },
+  office: {
+    title: 'Capitainerie',
+    call: 'Appeler la capitainerie, {{phone}}',
+    noPhone: 'Numéro inconnu',
+    addPhone: 'Ajouter le numéro',
+    cannotCall: 'Cet appareil ne peut pas téléphoner. Le numéro est le {{phone}}.',
+    vhf: 'VHF {{channel}}',
+  },
+  rules: {
+    title: 'Règles d’ouverture',
+  },
+  needs: {
+    title: 'Ce qu’il vous faut',
+    aboveDatum: {
+      sillLevel: 'Seuil au-dessus du zéro des cartes',
+      approachLevel: 'Chenal au-dessus du zéro des cartes',
+      bottomLevel: 'Fond au-dessus du zéro des cartes',
+    },
+    level: {
+      sillLevel: 'Cote du seuil',
+      approachLevel: 'Cote du chenal',
+      bottomLevel: 'Cote du fond',
+    },
+    notOnRecord: 'Inconnue',
+    berth: 'Votre place au-dessus du zéro des cartes',
+    maxDraught: 'Tirant d’eau maximal',
+    draught: 'Votre tirant d’eau',
+    margin: 'Votre pied de pilote',
+    tide: 'Hauteur de marée requise',
+    mustBeOpen: 'La hauteur d’eau ne suffit pas\u00a0: le port doit aussi être ouvert.',
+  },
+  berth: {
+    title: 'Ajuster ma place',
+    higher: '+ Plus haute',
+    deeper: '− Plus profonde',
+    offset: 'Écart',
+    save: 'Enregistrer la place',
+    reset: 'Réinitialiser',
+    footer:
+      'L’écart entre votre place et le fond du port. Une place plus profonde ne rend pas l’entrée plus profonde.',
+    needsLevel: 'Ajoutez d’abord la cote du fond du port',
+    afloat: 'Assez d’eau à votre place',
+    afloatAllDay: 'Toute la journée',
+    agroundAllDay: 'À aucun moment ce jour-là',
+  },
+  links: {
+    title: 'Préparer',
+    tideTable: 'Marées',
+    passage: 'Préparer une traversée d’ici',
+    chart: 'Voir sur la carte',
+    allowance: 'Tenir compte d’une décote',
+    figures: 'Saisir vos propres données',
+  },
+  source: {
+    title: 'Source',
+    levels: 'Cotes',
+    rules: 'Horaires',
+    contact: 'Contact',
+    record: 'Fiche du port',
+    own: 'Ajoutée par vous',
+    undated: 'sans date',
+    confidence: 'Fiabilité',
+    grade: {
+      official: 'Source officielle',
+      guide: 'Guide nautique',
+      informal: 'Source non officielle',
+      unsourced: 'Sans source',
+    },
+  },
+  unknown: {
+    pageTitle: 'Port',
+    title: 'Port introuvable',
+    message: 'Il a peut-être été supprimé ou renommé.',
+    search: 'Parcourir les ports',
+  },
+};

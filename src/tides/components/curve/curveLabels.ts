@@ -1,5 +1,3 @@
-import { MS_PER_MINUTE } from '@/time/durations';
-import { getDurationMs } from '@/time/intervals';
 import {
   clamp,
   estimateTextWidth,
@@ -31,8 +29,6 @@ const LABEL_GAP = 6;
 /** Distance kept from the outline, which clears the crossing dots and the cursor's dot. */
 const OUTLINE_CLEARANCE = 8;
 const SEARCH_STEP = 6;
-/** A shorter window, such as one locking, is labelled with its start only. */
-const MIN_LABELLED_END_MS = 45 * MS_PER_MINUTE;
 
 export function getLinesHeight(lines: readonly LabelLine[]): number {
   return lines.reduce((height, line) => height + line.size + LINE_SPACING, 0);
@@ -99,7 +95,7 @@ export function placeWindowLabels(
 ): CurveLabel[] {
   const { period, width } = geometry;
   const entries = windows.flatMap((window) =>
-    [window.startMs, ...(getDurationMs(window) < MIN_LABELLED_END_MS ? [] : [window.endMs])]
+    (window.isInstant ? [window.endMs] : [window.startMs, window.endMs])
       .filter((timeMs) => timeMs >= period.startMs && timeMs <= period.endMs)
       .map((timeMs) => ({ timeMs, text: (window.isApproximate ? '~' : '') + formatTime(timeMs) })),
   );

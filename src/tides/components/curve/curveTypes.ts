@@ -27,7 +27,9 @@ export interface CurveProps {
 }
 
 export interface CurveWindow extends Interval {
-  readonly isApproximate?: boolean;
+  readonly isApproximate: boolean;
+  /** A single locking, labelled only with `endMs`. */
+  readonly isInstant: boolean;
 }
 
 export interface CurveAccess {

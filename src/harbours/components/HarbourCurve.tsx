@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CurveAccess } from '@/tides/components/curve/curveTypes';
+import { TideCurve } from '@/tides/components/curve/TideCurve';
+import { useNowMs } from '@/time/hooks/useClock';
+import type { Interval } from '@/time/intervals';
+import type { LocalDate } from '@/time/localDate';
+import { getDayInterval } from '@/time/zones';
+
+import { getNoTimesReason } from '../harbour';
+import type { HarbourContext } from '../page/harbourContext';
+import { describeDayWindows } from '../page/weekRows';
+
+interface HarbourCurveProps {
+  readonly context: HarbourContext;
+  readonly date: LocalDate;
+  readonly width: number;
+  readonly height?: number;
+  readonly cursorMs: number;
+  readonly onScrub?: (timeMs: number) => void;
+}
+
+interface CurveContent {
+  readonly period: Interval;
+  /** Undefined when the date has no times, which leaves the tide alone. */
+  readonly access: CurveAccess | undefined;
+  readonly accessibilityLabel: string;
+}
+
+/** Draws nothing for a harbour that has no reference point. */
+export function HarbourCurve({
+  context,
+  date,
+  width,
+  height,
+  cursorMs,
+  onScrub,
+}: HarbourCurveProps): ReactElement | null {
+  const { t } = useTranslation('harbours');
+  const nowMs = useNowMs();
+  const { period, access, accessibilityLabel } = useCurveContent(context, date);
+  const { locale, harbour, tide } = context;
+  if (!tide) return null;
+  const time = locale.formatter.formatTime(cursorMs, harbour.timeZone);
+  return (
+    <TideCurve
+      width={width}
+      height={height}
+      period={period}
+      timeZone={harbour.timeZone}
+      position={harbour}
+      model={tide.model}
+      allowance={tide.allowance}
+      access={access}
+      hasHeightLabels
+      cursor={{ timeMs: cursorMs, label: cursorMs === nowMs ? t('curve.now', { time }) : time }}
+      onScrub={onScrub}
+      accessibilityLabel={accessibilityLabel}
+    />
+  );
+}
+
+/** A hook of its own, so that its result keeps its identity while the cursor moves. */
+function useCurveContent(context: HarbourContext, date: LocalDate): CurveContent {
+  const { t } = useTranslation('harbours');
+  const { locale, calculator, harbour } = context;
+  const period = getDayInterval(date, harbour.timeZone);
+  const accessibilityLabel = t('curve.label', {
+    date: locale.formatter.formatDate(date, 'long'),
+    windows: describeDayWindows(context, date),
+  });
+  if (getNoTimesReason(harbour, date)) return { period, access: undefined, accessibilityLabel };
+  const windows = calculator.findAccessWindows(harbour, period).map((window) => ({
+    startMs: window.startMs,
+    endMs: window.endMs,
+    isApproximate: window.basis === 'rule',
+    isInstant: window.isLocking,
+  }));
+  const access = { windows, requiredHeightM: calculator.getRequiredHeightM(harbour) };
+  return { period, access, accessibilityLabel };
+}

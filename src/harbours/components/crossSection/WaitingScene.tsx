@@ -1,0 +1,115 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { G, Rect } from 'react-native-svg';
+
+import { useFormatter } from '@/i18n/hooks/useLocale';
+import { BoatDrawing } from '@/ui/drawings/BoatDrawing';
+import { BOAT_EXTENT_M } from '@/ui/drawings/boatShape';
+import { DashedLine } from '@/ui/drawings/DashedLine';
+import { StatusPinShape } from '@/ui/drawings/StatusPin';
+import { WaterBody } from '@/ui/drawings/WaterBody';
+import { useColors } from '@/ui/hooks/useColors';
+
+import type { BoatClearance } from '../../accessWindow';
+import type { GoverningLevel } from '../../harbour';
+import { computeWaitingLayout, CROSS_SECTION_HEIGHT } from '../../page/crossSectionLayout';
+import { DimensionStack, type Dimension } from './DimensionStack';
+import { LevelShape } from './LevelShape';
+
+interface WaitingSceneProps {
+  readonly width: number;
+  readonly boat: BoatClearance;
+  readonly level: GoverningLevel;
+  /** Water over the level, negative when it is dry. */
+  readonly depthM: number;
+  /** Null when the water is deep enough and something else bars the way. */
+  readonly shortfallM: number | null;
+}
+
+const SILL_WIDTH = 84;
+const BARRIER_WIDTH = 6;
+/** Room for two labels below the heading. */
+const MIN_LABEL_MAX_Y = 130;
+
+export function WaitingScene({
+  width,
+  boat,
+  level,
+  depthM,
+  shortfallM,
+}: WaitingSceneProps): ReactElement {
+  const { t } = useTranslation('harbours');
+  const { formatLength } = useFormatter();
+  const colors = useColors();
+  const layout = computeWaitingLayout(width, boat, depthM);
+  const { pointsPerMetre, boatX, waterlineY, levelY, requiredY, dimensionX } = layout;
+  const bowX = boatX + BOAT_EXTENT_M.bow * pointsPerMetre;
+  const isAwash = waterlineY + 0.4 * pointsPerMetre < levelY;
+  // The bow may overhang a level that is under water, but never a dry one.
+  const left = Math.min(isAwash ? dimensionX + 6 - SILL_WIDTH : bowX + 8, dimensionX - 6);
+  const dimensions: Dimension[] = [];
+  if (shortfallM !== null) {
+    dimensions.push({
+      topY: requiredY,
+      bottomY: waterlineY,
+      value: formatLength(shortfallM, 'up'),
+      caption: t('section.short'),
+      color: colors.closedText,
+      isEmphasised: true,
+    });
+  }
+  if (depthM > 0) {
+    dimensions.push({
+      topY: waterlineY,
+      bottomY: levelY,
+      value: formatLength(depthM, 'down'),
+      caption: t(`overLevel.${level.kind}`),
+      color: colors.textPrimary,
+      isEmphasised: false,
+    });
+  }
+  return (
+    <G>
+      <WaterBody width={width} surfaceY={waterlineY} bottomY={CROSS_SECTION_HEIGHT} />
+      <LevelShape
+        level={level}
+        width={width}
+        left={left}
+        right={level.kind === 'sill' ? left + SILL_WIDTH : width}
+        topY={levelY}
+      />
+      {shortfallM === null ? (
+        <G transform={`translate(${dimensionX - 16} ${waterlineY - 12})`}>
+          <Rect
+            x={-BARRIER_WIDTH / 2}
+            width={BARRIER_WIDTH}
+            height={levelY - waterlineY + 12}
+            fill={colors.closedText}
+          />
+          <StatusPinShape status="closed" />
+        </G>
+      ) : (
+        <DashedLine
+          startX={dimensionX - 22}
+          endX={dimensionX + 9}
+          y={requiredY}
+          color={colors.closedText}
+        />
+      )}
+      <BoatDrawing
+        x={boatX}
+        waterlineY={waterlineY}
+        pointsPerMetre={pointsPerMetre}
+        draughtM={boat.draughtM}
+        sail="stowed"
+        mastHeightM={(waterlineY - 6) / pointsPerMetre}
+      />
+      <DimensionStack
+        x={dimensionX}
+        width={width}
+        maxY={Math.max(levelY, MIN_LABEL_MAX_Y)}
+        dimensions={dimensions}
+      />
+    </G>
+  );
+}

@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getDraughtM, type DraughtChoice } from '@/boat/boat';
+import { useBoat } from '@/boat/hooks/useBoat';
+import { useLocale } from '@/i18n/hooks/useLocale';
+import { ExpiryNotice } from '@/subscription/components/ExpiryNotice';
+import { AllowanceNotice } from '@/tides/components/AllowanceNotice';
+import type { LocalDate } from '@/time/localDate';
+import { Notice } from '@/ui/components/Notice';
+
+import { describeReason } from '../../accessText';
+import { getNoTimesReason, type Harbour } from '../../harbour';
+import type { HarbourDay } from '../../page/harbourDay';
+
+interface HarbourNoticesProps {
+  readonly harbour: Harbour;
+  readonly date: LocalDate;
+  /** Null while times are not shown. */
+  readonly day: HarbourDay | null;
+  readonly choice: DraughtChoice;
+}
+
+const CLOCK_TIME_PATTERN = /\d[:h]\d\d/;
+
+/** What the skipper must know before relying on the answer. */
+export function HarbourNotices({ harbour, date, day, choice }: HarbourNoticesProps): ReactElement {
+  const { t } = useTranslation('harbours');
+  const locale = useLocale();
+  const draught = locale.formatter.formatExactLength(getDraughtM(useBoat(), choice), 'up');
+  const reason = getNoTimesReason(harbour, date);
+  const note = harbour.note?.[locale.language];
+  return (
+    <>
+      {day?.neapingText && (
+        <Notice icon="moon" title={t('notice.neaping')} message={day.neapingText} />
+      )}
+      {day && choice === 'board' && (
+        <Notice tone="info" icon="arrow-up-circle" title={t('notice.boardUp', { draught })} />
+      )}
+      {day && <AllowanceNotice period={day.period} hasSetupLink={false} />}
+      <ExpiryNotice />
+      {reason && !day && (
+        <Notice
+          tone="neutral"
+          icon="information-circle"
+          message={describeReason(locale, harbour, { status: 'noTimes', reason }) ?? undefined}
+        />
+      )}
+      {reason && (
+        <Notice
+          tone="info"
+          icon="create"
+          title={t('notice.addFigures')}
+          message={t('notice.addFiguresDetail')}
+          onPress={() =>
+            router.push({ pathname: '/harbour-figures', params: { id: harbour.id, date } })
+          }
+        />
+      )}
+      {note !== undefined && (day || !CLOCK_TIME_PATTERN.test(note)) && <Notice message={note} />}
+    </>
+  );
+}
