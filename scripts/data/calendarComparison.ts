@@ -1,5 +1,14 @@
+import { createAccessCalculator } from '@/harbours/accessCalculator';
+import type { Harbour } from '@/harbours/harbour';
+import type { TideCatalogue } from '@/tides/catalogue';
 import { MS_PER_MINUTE } from '@/time/durations';
 import { hasOverlap, type Interval } from '@/time/intervals';
+import { convertWallTime } from '@/time/zones';
+
+import { parseCalendar } from '../calendarImport/parseCalendar';
+
+/** Shallow enough that the gate, not the depth, sets the window. */
+const BOAT = { draughtM: 0.8, marginM: 0.2 };
 
 export interface CalendarComparison {
   readonly publishedCount: number;
@@ -17,6 +26,40 @@ interface EdgeErrors {
   /** The computed window starts earlier or ends later than the published one. Otherwise 0. */
   readonly openTooLongP95Min: number;
   readonly openTooLongMaxMin: number;
+}
+
+/** Compares the harbour's rule with a published calendar, from its first to its last window. */
+export function compareCalendar(
+  harbour: Harbour,
+  calendarText: string,
+  catalogue: TideCatalogue,
+): CalendarComparison {
+  if (harbour.noTimesReason) {
+    throw new Error(`Harbour "${harbour.id}" has no times to compare (${harbour.noTimesReason})`);
+  }
+  const published = parseCalendar(calendarText, false).entries.map(
+    ({ date, openMin, closeMin }) => ({
+      startMs: convertWallTime(date, openMin, harbour.timeZone),
+      endMs: convertWallTime(date, closeMin ?? openMin, harbour.timeZone),
+    }),
+  );
+  const period = { startMs: published[0].startMs, endMs: published[published.length - 1].endMs };
+  const calculator = createAccessCalculator({ boat: BOAT, catalogue, allowance: null });
+  // An imported calendar would replace the rule that is being measured.
+  const computed = calculator.findAccessWindows({ ...harbour, calendar: null }, period);
+  return compareWindows(published, computed);
+}
+
+export function formatComparison(comparison: CalendarComparison): string {
+  const { publishedCount, missedCount, extraCount, edgeErrors } = comparison;
+  const counts = `Windows: ${publishedCount} published, ${missedCount} missed, ${extraCount} extra`;
+  if (!edgeErrors) return counts;
+  const { medianMin, p95Min, openTooLongP95Min, openTooLongMaxMin } = edgeErrors;
+  return [
+    counts,
+    `Error: median ${medianMin} min, p95 ${p95Min} min`,
+    `Open too long: p95 ${openTooLongP95Min} min, maximum ${openTooLongMaxMin} min`,
+  ].join('\n');
 }
 
 /** Both lists must be in time order and cover the same period. */

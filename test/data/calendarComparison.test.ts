@@ -1,6 +1,12 @@
+import { resolveHarbour } from '@/harbours/resolveHarbour';
+import { createTideCatalogue } from '@/tides/catalogue';
 import { MS_PER_MINUTE } from '@/time/durations';
 
-import { compareWindows } from '../../scripts/data/calendarComparison';
+import {
+  compareCalendar,
+  compareWindows,
+  formatComparison,
+} from '../../scripts/data/calendarComparison';
 
 const createWindow = (startMin: number, endMin: number) => ({
   startMs: startMin * MS_PER_MINUTE,
@@ -46,5 +52,41 @@ describe('compareWindows', () => {
       openTooLongP95Min: 2,
       openTooLongMaxMin: 60,
     });
+  });
+});
+
+describe('compareCalendar', () => {
+  const catalogue = createTideCatalogue([]);
+  const lock = resolveHarbour(
+    {
+      record: {
+        id: 'example',
+        name: 'Example',
+        region: 'netherlands',
+        type: 'lock',
+        lat: 51.5,
+        lon: 3.9,
+        referencePointId: null,
+        rules: [{ kind: 'serviceHours', schedules: [{ hours: [['08:00', '18:00']] }] }],
+        confidence: 'official',
+        sources: [],
+      },
+    },
+    catalogue.getPoint,
+  );
+  const calendarText = 'Date,Open,Close\n2027-06-04,08:10,18:00\n2027-06-06,08:00,18:00';
+
+  it('measures the rule against the local times of a CSV calendar', () => {
+    expect(formatComparison(compareCalendar(lock, calendarText, catalogue)).split('\n')).toEqual([
+      'Windows: 2 published, 0 missed, 1 extra',
+      'Error: median 0 min, p95 10 min',
+      'Open too long: p95 10 min, maximum 10 min',
+    ]);
+  });
+
+  it('rejects a harbour with no times', () => {
+    expect(() =>
+      compareCalendar({ ...lock, noTimesReason: 'noData' }, calendarText, catalogue),
+    ).toThrow('Harbour "example" has no times to compare (noData)');
   });
 });
