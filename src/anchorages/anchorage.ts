@@ -63,17 +63,3 @@ export function normalizeName(name: string): string {
 export function isSameName(first: string, second: string): boolean {
   return normalizeName(first).toLowerCase() === normalizeName(second).toLowerCase();
 }
-
-/** Most recent first. Opening and saving both count as use. */
-export function sortByRecentUse(
-  anchorages: readonly Anchorage[],
-  openedMsById: ReadonlyMap<string, number>,
-): Anchorage[] {
-  return anchorages
-    .map((anchorage) => ({
-      anchorage,
-      usedMs: Math.max(openedMsById.get(anchorage.id) ?? 0, Date.parse(anchorage.updatedAt)),
-    }))
-    .sort((first, second) => second.usedMs - first.usedMs)
-    .map(({ anchorage }) => anchorage);
-}

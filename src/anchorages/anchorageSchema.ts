@@ -25,18 +25,26 @@ export const sounderOffsetSchema = z
   .min(SOUNDER_OFFSET_RANGE.minM)
   .max(SOUNDER_OFFSET_RANGE.maxM);
 
+export const positionSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+
+export const measurementSchema = z.object({
+  depthSource: z.enum(DEPTH_SOURCES),
+  measuredDepthM: z.number().min(DEPTH_RANGE.minM).max(DEPTH_RANGE.maxM),
+  sounderOffsetM: sounderOffsetSchema,
+  measuredAt: timestampSchema,
+});
+
 /** Parsing also fixes the key order, so equal records have equal JSON. */
 export const anchorageRecordSchema: z.ZodType<AnchorageRecord> = z.discriminatedUnion('deleted', [
   z.strictObject({
     id: idSchema,
     name: anchorageNameSchema,
-    lat: z.number().min(-90).max(90),
-    lon: z.number().min(-180).max(180),
+    ...positionSchema.shape,
     referencePointId: z.string().min(1),
-    depthSource: z.enum(DEPTH_SOURCES),
-    measuredDepthM: z.number().min(DEPTH_RANGE.minM).max(DEPTH_RANGE.maxM),
-    sounderOffsetM: sounderOffsetSchema,
-    measuredAt: timestampSchema,
+    ...measurementSchema.shape,
     bottomBelowDatumM: z.number(),
     draughtChoice: z.enum(DRAUGHT_CHOICES),
     createdAt: timestampSchema,

@@ -1,0 +1,143 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useObservable } from '@/storage/hooks/useObservable';
+import { ExpiryNotice } from '@/subscription/components/ExpiryNotice';
+import { SubscribePrompt } from '@/subscription/components/SubscribePrompt';
+import { useSubscriptionStore } from '@/subscription/hooks/useSubscriptionStore';
+import { AllowanceNotice } from '@/tides/components/AllowanceNotice';
+import { Card } from '@/ui/components/Card';
+import { Divider } from '@/ui/components/Divider';
+import { IconButton } from '@/ui/components/IconButton';
+import { IconDisc } from '@/ui/components/IconDisc';
+import { ListRow } from '@/ui/components/ListRow';
+import { ScrollBody } from '@/ui/components/ScrollBody';
+import { SearchField } from '@/ui/components/SearchField';
+import { SheetScreen } from '@/ui/components/SheetScreen';
+import { StatusView } from '@/ui/components/StatusView';
+import { useColors } from '@/ui/hooks/useColors';
+import { GUTTER, RADII, SPACING } from '@/ui/theme/metrics';
+
+import { useAnchorages } from '../../hooks/useAnchorages';
+import { useAnchorageStore } from '../../hooks/useAnchorageStore';
+import { createAnchorageIndex, searchAnchorages } from '../../anchorageSearch';
+import { openEditor } from '../navigation';
+import { AnchorageRow } from './AnchorageRow';
+
+/** A shorter list fits on one screen. */
+const MIN_SEARCHABLE_COUNT = 8;
+
+export function AnchorageListScreen(): ReactElement {
+  const { t } = useTranslation('anchorages');
+  const isEmpty = useAnchorages().length === 0;
+  return (
+    <SheetScreen
+      title={t('list.title')}
+      trailing={
+        !isEmpty && (
+          <IconButton icon="add" accessibilityLabel={t('list.add')} onPress={openEditor} />
+        )
+      }
+    >
+      {isEmpty ? (
+        <ScrollBody>
+          <CalculatorLink />
+          <StatusView
+            icon="boat"
+            title={t('list.emptyTitle')}
+            message={t('list.emptyMessage')}
+            action={{ label: t('list.add'), icon: 'add', onPress: openEditor }}
+          />
+        </ScrollBody>
+      ) : (
+        <AnchorageList />
+      )}
+    </SheetScreen>
+  );
+}
+
+function AnchorageList(): ReactElement {
+  const { t } = useTranslation('anchorages');
+  const backgroundColor = useColors().surface;
+  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
+  const anchorages = useAnchorages();
+  const openedMsById = useObservable(useAnchorageStore().openedMsById);
+  const isUnlocked = useObservable(useSubscriptionStore().isUnlocked);
+  const [query, setQuery] = useState('');
+  const index = createAnchorageIndex(anchorages, openedMsById);
+  const matches = searchAnchorages(index, query);
+  return (
+    <>
+      {(anchorages.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
+        <View style={styles.search}>
+          <SearchField placeholder={t('list.search')} value={query} onChange={setQuery} />
+        </View>
+      )}
+      <FlashList
+        data={matches}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index: rowIndex }) => (
+          <View
+            style={[
+              { backgroundColor },
+              rowIndex === 0 && styles.firstRow,
+              rowIndex === matches.length - 1 && styles.lastRow,
+            ]}
+          >
+            {rowIndex > 0 && <Divider />}
+            <AnchorageRow anchorage={item} />
+          </View>
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {isUnlocked ? <ListNotices /> : <SubscribePrompt variant="card" />}
+            {query === '' && <CalculatorLink />}
+          </View>
+        }
+        ListEmptyComponent={<StatusView icon="search" title={t('list.noMatch')} />}
+        // Otherwise the list would stay put and hide a row that moves to the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        nestedScrollEnabled
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+      />
+    </>
+  );
+}
+
+function ListNotices(): ReactElement {
+  return (
+    <>
+      <AllowanceNotice hasSetupLink={false} />
+      <ExpiryNotice />
+    </>
+  );
+}
+
+function CalculatorLink(): ReactElement {
+  const { t } = useTranslation('anchorages');
+  return (
+    <Card>
+      <ListRow
+        isProminent
+        leading={<IconDisc name="calculator" />}
+        title={t('calculator.title')}
+        subtitle={t('list.calculatorHint')}
+        onPress={() => router.push('/keel-calculator')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
+  header: { gap: SPACING.md, paddingVertical: SPACING.md },
+  firstRow: { borderTopLeftRadius: RADII.group, borderTopRightRadius: RADII.group },
+  lastRow: { borderBottomLeftRadius: RADII.group, borderBottomRightRadius: RADII.group },
+});

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { useLocale } from '@/i18n/hooks/useLocale';
+import { useGated } from '@/subscription/hooks/useGated';
+import { useNowMs } from '@/time/hooks/useClock';
+import type { Tone } from '@/ui/theme/tones';
+
+import type { Anchorage } from '../anchorage';
+import { createKeelSite } from '../keelSite';
+import { summarizeKeel } from '../keelSummary';
+import { describeNextChange } from '../text/keelText';
+import { useKeelSiteContext } from './useKeelSiteContext';
+
+interface RowText {
+  readonly detail: string;
+  /** The clearance, or the word for having none. Null while locked or without tide data. */
+  readonly figure: string | null;
+  readonly hasClearance: boolean;
+  readonly tone: Tone;
+}
+
+/** Computed by each mounted row, so the cost does not grow with the length of the list. */
+export function useRowText(anchorage: Anchorage): RowText {
+  const { t } = useTranslation('anchorages');
+  const locale = useLocale();
+  const context = useKeelSiteContext();
+  const nowMs = useNowMs();
+  const gated = useGated((): RowText | null => {
+    const site = createKeelSite(anchorage, context);
+    if (!site) return null;
+    const summary = summarizeKeel(site, nowMs);
+    const { status, clearanceM } = summary;
+    const hasClearance = status === 'afloat';
+    return {
+      detail: describeNextChange(locale, summary, { timeZone: site.timeZone, nowMs }),
+      figure: hasClearance
+        ? locale.formatter.formatLength(clearanceM, 'down')
+        : t(`state.${status}`),
+      hasClearance,
+      tone: hasClearance && clearanceM >= site.marginM ? 'open' : 'warning',
+    };
+  });
+  if (gated.status === 'ready') return gated.value;
+  const detail =
+    gated.status === 'locked' ? locale.formatter.formatPosition(anchorage) : t('state.noTideData');
+  return { detail, figure: null, hasClearance: false, tone: 'neutral' };
+}

@@ -1,0 +1,85 @@
+import type { Locale } from '@/i18n/locale';
+
+import type { KeelState } from '../keelForecast';
+import type { KeelSummary } from '../keelSummary';
+import { describeEventTime, type TimeContext } from './momentText';
+
+export interface KeelAnswer {
+  readonly headline: string;
+  /** What happens next. */
+  readonly outlook: string | null;
+  readonly trend: string;
+  readonly isWarning: boolean;
+}
+
+export function describeKeelState(
+  locale: Locale,
+  state: KeelState,
+  context: TimeContext,
+): KeelAnswer {
+  const t = locale.i18n.getFixedT(null, 'anchorages');
+  const { formatDuration, formatLength } = locale.formatter;
+  const { status, grounding, timeMs } = state;
+  const trend = t(state.isRising ? 'state.rising' : 'state.falling');
+
+  if (status === 'afloat') {
+    const touchMs = grounding?.touchMs ?? null;
+    return {
+      headline: t('state.underKeel', { clearance: formatLength(state.clearanceM, 'down') }),
+      outlook:
+        touchMs === null
+          ? t('state.afloat')
+          : t('state.touchesIn', { duration: formatDuration(touchMs - timeMs) }),
+      trend,
+      isWarning: state.belowMargin !== null,
+    };
+  }
+
+  const refloatMs = grounding?.refloatMs ?? null;
+  const [headline, outlook] =
+    refloatMs === null
+      ? [t('state.neverRefloats'), t('state.agroundPastYear')]
+      : [
+          t('state.refloats', { when: describeEventTime(locale, refloatMs, context) }),
+          t('state.agroundFor', { duration: formatDuration(refloatMs - timeMs) }),
+        ];
+  return { headline, outlook, trend, isWarning: true };
+}
+
+/** The second line of a list row. */
+export function describeNextChange(
+  locale: Locale,
+  { status, nextChangeMs }: KeelSummary,
+  context: TimeContext,
+): string {
+  const t = locale.i18n.getFixedT(null, 'anchorages');
+  const isAfloat = status === 'afloat';
+  if (nextChangeMs === null) return t(isAfloat ? 'state.afloat' : 'state.agroundPastHorizon');
+  const when = describeEventTime(locale, nextChangeMs, context);
+  return t(isAfloat ? 'state.touches' : 'state.refloats', { when });
+}
+
+/** Rounded towards less water. */
+export function describeSeabed(locale: Locale, bottomBelowDatumM: number): string {
+  const t = locale.i18n.getFixedT(null, 'anchorages');
+  const { formatLength } = locale.formatter;
+  return bottomBelowDatumM < 0
+    ? t('seabed.dries', { level: formatLength(-bottomBelowDatumM, 'up') })
+    : t('seabed.belowDatum', { level: formatLength(bottomBelowDatumM, 'down') });
+}
+
+/** The text equivalent of the cross-section. */
+export function describeCrossSection(locale: Locale, state: KeelState): string {
+  const t = locale.i18n.getFixedT(null, 'anchorages');
+  const { formatLength } = locale.formatter;
+  return t(`section.${state.status}Description`, {
+    depth: formatLength(state.depthM, 'down'),
+    clearance: formatLength(state.clearanceM, 'down'),
+    rise: formatLength(getMissingRiseM(state), 'up'),
+  });
+}
+
+/** Zero in the rounded minute at either end of a grounding, when the boat is barely afloat. */
+export function getMissingRiseM(state: KeelState): number {
+  return Math.max(0, -state.clearanceM);
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { KeelCalculatorScreen } from '@/anchorages/components/calculator/KeelCalculatorScreen';
+
+export default function KeelCalculatorRoute(): ReactElement {
+  return <KeelCalculatorScreen />;
+}
