@@ -1,0 +1,114 @@
+import { describeWindow } from '@/harbours/accessText';
+import type { Locale } from '@/i18n/locale';
+import { getReductionM } from '@/tides/allowance';
+import { MINUTES_PER_HOUR } from '@/time/durations';
+import { getLocalDate } from '@/time/zones';
+
+import type { Alert } from './alert';
+import type { AlertEvent, EventContext, EventSource } from './eventSource';
+
+export interface AlertText {
+  readonly title: string;
+  readonly body: string;
+}
+
+export interface TextContext extends EventContext {
+  readonly locale: Locale;
+}
+
+const END_KINDS = {
+  opening: 'closing',
+  touch: 'refloat',
+  firstDeparture: 'lastDeparture',
+} as const;
+
+/** "09:51", "about 09:51" or "Sat 09:51", as read at `referenceMs`. */
+export function describeEventTime(
+  { timeMs, isApproximate }: Pick<AlertEvent, 'timeMs' | 'isApproximate'>,
+  timeZone: string,
+  referenceMs: number,
+  locale: Locale,
+): string {
+  const time = locale.formatter.formatDayTime(timeMs, timeZone, referenceMs);
+  return isApproximate ? locale.i18n.getFixedT(null, 'alerts')('aboutTime', { time }) : time;
+}
+
+/** "30 min" or "2 h". */
+export function describeLeadTime(leadMin: number, locale: Locale): string {
+  const t = locale.i18n.getFixedT(null, 'alerts');
+  return leadMin % MINUTES_PER_HOUR === 0
+    ? t('sheet.leadHours', { hours: leadMin / MINUTES_PER_HOUR })
+    : t('sheet.leadMinutes', { minutes: leadMin });
+}
+
+/** The body gives clock times, which stay true when the notification is read late. */
+export function describeEvent(
+  alert: Alert,
+  event: AlertEvent,
+  source: EventSource,
+  deliveryMs: number,
+  context: TextContext,
+): AlertText {
+  const { locale, allowance } = context;
+  const t = locale.i18n.getFixedT(null, 'alerts');
+  const time = describeEventTime(event, source.timeZone, deliveryMs, locale);
+  const duration = locale.formatter.formatDuration(event.timeMs - deliveryMs);
+  const reductionM = getReductionM(allowance, event.timeMs);
+  const reduction = locale.formatter.formatExactLength(reductionM, 'up');
+  const sentences = [
+    t(`notification.body.${event.kind}`, { time }),
+    describeFollowUp(alert, event, source, deliveryMs, context),
+    reductionM > 0 && t('notification.allowance', { reduction }),
+  ];
+  return {
+    title: t(`notification.title.${event.kind}`, { name: source.name, duration }),
+    body: sentences.filter(Boolean).join(' '),
+  };
+}
+
+/** Never says that the danger has passed: the event may instead have moved into the past. */
+export function describeLostEvent(alert: Alert, nowMs: number, locale: Locale): AlertText {
+  const t = locale.i18n.getFixedT(null, 'alerts');
+  const time = locale.formatter.formatDayTime(alert.eventMs, alert.timeZone, nowMs);
+  return {
+    title: t('notification.lostTitle', { name: alert.subjectName }),
+    body: t('notification.lostBody', { event: t(`event.${alert.eventKind}`), time }),
+  };
+}
+
+/** Replaces any text delivered after the entitlement's expiry. */
+export function describeLockedAlert(alert: Alert, locale: Locale): AlertText {
+  const t = locale.i18n.getFixedT(null, 'alerts');
+  return {
+    title: t('notification.lockedTitle', { name: alert.subjectName }),
+    body: t('notification.lockedBody'),
+  };
+}
+
+/** What comes next: the end of the interval that starts, or the window after the one that ends. */
+function describeFollowUp(
+  { subject }: Alert,
+  { kind, interval, isApproximate }: AlertEvent,
+  source: EventSource,
+  deliveryMs: number,
+  { locale, harboursById, calculator }: TextContext,
+): string | null {
+  const t = locale.i18n.getFixedT(null, 'alerts');
+  if (kind === 'opening' || kind === 'touch' || kind === 'firstDeparture') {
+    if (interval.endMs === Infinity) return null;
+    const end = { timeMs: interval.endMs, isApproximate };
+    const time = describeEventTime(end, source.timeZone, deliveryMs, locale);
+    return t(`notification.body.${END_KINDS[kind]}`, { time });
+  }
+
+  const harbour = subject.kind === 'harbour' && harboursById.get(subject.harbourId);
+  if (!harbour) return null;
+  const state = calculator.getState(harbour, interval.endMs);
+  if (state.status !== 'closed' || state.nextWindow === null) return null;
+  const { nextWindow } = state;
+  const nextDate = getLocalDate(nextWindow.startMs, harbour.timeZone);
+  const isSameDate = nextDate === getLocalDate(deliveryMs, harbour.timeZone);
+  const window = describeWindow(locale, harbour, nextWindow, nextWindow.startMs);
+  const date = locale.formatter.formatDate(nextDate, 'short');
+  return t('notification.nextWindow', { window: isSameDate ? window : `${date}, ${window}` });
+}

@@ -1,0 +1,141 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+
+import { getDayInterval, getLocalDate } from '@/time/zones';
+import { AppText, type AppTextProps } from '@/ui/components/AppText';
+import { IconDisc } from '@/ui/components/IconDisc';
+import { DayBar } from '@/ui/drawings/DayBar';
+import { StatusPin } from '@/ui/drawings/StatusPin';
+import { useColors } from '@/ui/hooks/useColors';
+import { RADII, SPACING } from '@/ui/theme/metrics';
+
+import { drawCurve } from '../drawCurve';
+import { STATUS_TEXT_COLORS } from '../statusColors';
+import { appendTime, describeRow, listOpenSpans } from '../widgetEntry';
+import type { WidgetEntry, WidgetMessage, WidgetRow } from '../widgetEntry';
+
+interface PreviewWidgetProps {
+  readonly entry: WidgetEntry;
+  readonly size: 'small' | 'medium';
+  readonly width: number;
+}
+
+export const PREVIEW_HEIGHT = 164;
+
+const PADDING = 14;
+const CURVE_HEIGHT = 68;
+const MESSAGE_ICONS = { locked: 'lock-closed', noFavourites: 'star', outdated: 'refresh' } as const;
+
+/** A picture of one widget. Like the real one, it has a fixed size. */
+export function PreviewWidget({ entry, size, width }: PreviewWidgetProps): ReactElement {
+  const { t } = useTranslation('widgets');
+  const backgroundColor = useColors().surface;
+  const rows = entry.kind === 'harbours' ? entry.rows.slice(0, size === 'small' ? 1 : 3) : [];
+  const text =
+    entry.kind === 'harbours' ? rows.map((row) => describeRow(row)).join('. ') : entry.text;
+  return (
+    <View
+      accessible
+      role="img"
+      accessibilityLabel={t(`preview.${size}`, { text })}
+      style={[styles.widget, { width, backgroundColor }]}
+    >
+      {entry.kind !== 'harbours' && <Message message={entry} />}
+      {rows.length === 1 && <SingleHarbour row={rows[0]} width={width} />}
+      {rows.length > 1 && (
+        <View style={styles.list}>
+          {rows.map((row) => (
+            <HarbourListRow key={row.harbour.url} row={row} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function Message({ message }: { message: WidgetMessage }): ReactElement {
+  return (
+    <View style={styles.message}>
+      <IconDisc name={MESSAGE_ICONS[message.kind]} />
+      <View>
+        {message.harbourName !== undefined && (
+          <WidgetText weight="regular" color="textSecondary">
+            {message.harbourName}
+          </WidgetText>
+        )}
+        <WidgetText variant="label" numberOfLines={3}>
+          {message.text}
+        </WidgetText>
+      </View>
+    </View>
+  );
+}
+
+function SingleHarbour({ row, width }: { row: WidgetRow; width: number }): ReactElement {
+  const { status, label } = row.phrase;
+  const curveSvg = drawCurve(row, { width, height: CURVE_HEIGHT }, useColors());
+  const isTimeLong = (row.timeText?.length ?? 0) + (row.allowanceText?.length ?? 0) > 6;
+  return (
+    <>
+      <View style={styles.header}>
+        <View style={styles.line}>
+          <WidgetText style={styles.fill}>{row.harbour.name}</WidgetText>
+          <StatusPin status={status} size={20} />
+        </View>
+        <WidgetText color={STATUS_TEXT_COLORS[status]}>{label}</WidgetText>
+        <View style={styles.line}>
+          <WidgetText variant={isTimeLong ? 'title' : 'display'} weight="bold">
+            {row.timeText}
+          </WidgetText>
+          <AllowanceTag row={row} />
+        </View>
+      </View>
+      <SvgXml xml={curveSvg} />
+    </>
+  );
+}
+
+function HarbourListRow({ row }: { row: WidgetRow }): ReactElement {
+  const { status, shortLabel } = row.phrase;
+  const { name, timeZone } = row.harbour;
+  const day = getDayInterval(getLocalDate(row.timeMs, timeZone), timeZone);
+  return (
+    <View style={styles.listRow}>
+      <StatusPin status={status} size={22} />
+      <View style={styles.listRowBody}>
+        <View style={styles.line}>
+          <WidgetText style={styles.fill}>{name}</WidgetText>
+          <AllowanceTag row={row} />
+          <WidgetText color={STATUS_TEXT_COLORS[status]}>{appendTime(shortLabel, row)}</WidgetText>
+        </View>
+        <DayBar period={day} windows={listOpenSpans(row, day)} markerMs={row.timeMs} height={7} />
+      </View>
+    </View>
+  );
+}
+
+function AllowanceTag({ row }: { row: WidgetRow }): ReactElement | null {
+  if (row.allowanceText === null) return null;
+  return (
+    <WidgetText variant="caption" color="warningText">
+      {row.allowanceText}
+    </WidgetText>
+  );
+}
+
+function WidgetText(props: AppTextProps): ReactElement {
+  return <AppText weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  widget: { height: PREVIEW_HEIGHT, borderRadius: RADII.card, overflow: 'hidden' },
+  message: { flex: 1, justifyContent: 'space-between', padding: PADDING },
+  header: { flex: 1, paddingHorizontal: PADDING, paddingTop: PADDING },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  fill: { flex: 1 },
+  list: { flex: 1, justifyContent: 'space-evenly', paddingHorizontal: PADDING },
+  listRow: { flexDirection: 'row', gap: SPACING.sm },
+  listRowBody: { flex: 1, gap: 6 },
+});
