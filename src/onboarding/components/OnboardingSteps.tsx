@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BoatFields } from '@/boat/components/BoatFields';
 import { DraughtDrawing } from '@/boat/components/DraughtDrawing';
 import { useBoatForm } from '@/boat/hooks/useBoatForm';
 import { useBoatStore } from '@/boat/hooks/useBoatStore';
-import { useFormatter, useLocaleStore } from '@/i18n/hooks/useLocale';
 import { useObservable } from '@/storage/hooks/useObservable';
 import { BenefitList } from '@/subscription/components/BenefitList';
 import { useEntitlement } from '@/subscription/hooks/useEntitlement';
@@ -15,7 +14,6 @@ import { useSubscriptionStore } from '@/subscription/hooks/useSubscriptionStore'
 import { Button } from '@/ui/components/Button';
 import { clamp } from '@/ui/drawings/labelLayout';
 import { useSaveReporter } from '@/ui/hooks/useToast';
-import { SPACING } from '@/ui/theme/metrics';
 
 import { useOnboardingStore } from '../hooks/useOnboardingStore';
 import type { OnboardingStep } from '../store';
@@ -23,9 +21,10 @@ import { CautionDrawing } from './CautionDrawing';
 import { CautionList } from './CautionList';
 import { StepFrame } from './StepFrame';
 import { TrialDrawing } from './TrialDrawing';
+import { UnitButton } from './UnitButton';
 
 /** What a step's other content needs, in points. Its drawing takes the rest of the window. */
-const CONTENT_HEIGHTS = { caution: 530, boat: 440, trial: 560 } as const;
+const CONTENT_HEIGHTS = { caution: 580, boat: 440, trial: 600 } as const;
 const DRAWING_HEIGHT_RANGE = { min: 190, max: 350 } as const;
 
 /** The form lives here, so that typed values survive a step back. */
@@ -58,7 +57,6 @@ export function OnboardingSteps(): ReactElement {
         <StepFrame
           key={step}
           step={step}
-          isActionPinned
           title={t('caution.title')}
           subtitle={t('caution.subtitle')}
           illustration={<CautionDrawing height={drawingHeight} />}
@@ -114,21 +112,3 @@ export function OnboardingSteps(): ReactElement {
       );
   }
 }
-
-function UnitButton(): ReactElement {
-  const { t } = useTranslation('onboarding');
-  const { lengthUnit } = useLocaleStore();
-  const reportSave = useSaveReporter();
-  const otherUnit = useFormatter().lengthUnit === 'm' ? 'ft' : 'm';
-  return (
-    <Button
-      variant="plain"
-      isCompact
-      style={styles.unitButton}
-      label={t(`boat.useUnit.${otherUnit}`)}
-      onPress={() => reportSave(lengthUnit.saveValue(otherUnit))}
-    />
-  );
-}
-
-const styles = StyleSheet.create({ unitButton: { paddingHorizontal: SPACING.xs } });

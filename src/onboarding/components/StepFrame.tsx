@@ -21,7 +21,7 @@ interface StepFrameProps {
   trailing?: ReactNode;
   illustration: ReactNode;
   action: ReactNode;
-  /** Keeps `action` in view. Leave it off where a keyboard could cover it. */
+  /** Keeps `action` in view. Otherwise it follows the content, which must be read or filled first. */
   isActionPinned?: boolean;
   children: ReactNode;
 }
