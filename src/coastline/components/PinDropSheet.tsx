@@ -11,7 +11,6 @@ import { ModalSheet } from '@/ui/components/ModalSheet';
 import { useLayout } from '@/ui/hooks/useLayout';
 import { GUTTER, SPACING } from '@/ui/theme/metrics';
 
-import { formatPosition } from '../formatPosition';
 import { useViewportController } from '../hooks/useViewportController';
 import { createLabelSpace } from '../labelPlacement';
 import { unprojectPoint } from '../mercator';
@@ -48,7 +47,7 @@ function PinDropContent({
   onConfirm,
 }: Pick<PinDropSheetProps, 'initialPosition' | 'onConfirm'>): ReactElement {
   const { t } = useTranslation('coastline');
-  const { language } = useLocale();
+  const { language, formatter } = useLocale();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.md;
   // The chart is as tall as the window and centred in its frame, so it needs no measuring.
   const size: Size = { width: useLayout().screenWidth, height: useWindowDimensions().height };
@@ -80,7 +79,7 @@ function PinDropContent({
       <View style={[styles.footer, { paddingBottom }]}>
         <View>
           <AppText variant="label" align="center" aria-live="polite">
-            {formatPosition(unprojectPoint(viewport), language)}
+            {formatter.formatPosition(unprojectPoint(viewport))}
           </AppText>
           <AppText color="textSecondary" align="center">
             {t('pinDrop.hint')}
