@@ -1,49 +1,59 @@
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/time/durations';
 
-import { CONSTITUENTS } from './constituents';
+import { computeSinusoidSeries } from './chebyshev';
+import { CONSTITUENTS, M2_INDEX } from './constituents';
 import type { Phasors } from './equilibriumPhasors';
 
 export const BLOCK_DURATION_MS = 12 * MS_PER_HOUR;
 export const SAMPLE_STEP_MS = 15 * MS_PER_MINUTE;
 export const CELLS_PER_BLOCK = BLOCK_DURATION_MS / SAMPLE_STEP_MS;
 /** Samples beyond each end of a block, for the finite differences at its ends. */
-export const MARGIN_SAMPLE_COUNT = 3;
+export const MARGIN_SAMPLE_COUNT = 2;
 
 const SAMPLES_PER_SIDE = CELLS_PER_BLOCK / 2 + MARGIN_SAMPLE_COUNT;
 const HALF_SPAN_MS = SAMPLES_PER_SIDE * SAMPLE_STEP_MS;
-const MAX_ORDER = 48;
-/** Series terms below this fraction of a constituent's amplitude are dropped. */
+/** Series terms below these fractions of an amplitude are dropped. Overtides are much smaller. */
 const TRUNCATION_LIMIT = 2e-5;
+const OVERTIDE_TRUNCATION_LIMIT = 4e-4;
+const MIN_OVERTIDE_SPEED = 2.25 * CONSTITUENTS[M2_INDEX].radiansPerMs;
 
-/**
- * Returns the Chebyshev coefficients of cos(zx) (even orders) and of sin(zx) (odd orders) on
- * [-1, 1], where z is `halfSpanRad`. They are the Bessel values ±2·J_k(z) of the Jacobi-Anger
- * expansion, from Miller's downward recurrence.
- */
-function computeChebyshevSeries(halfSpanRad: number): number[] {
-  const startOrder = Math.min(MAX_ORDER, Math.ceil(halfSpanRad) + 20);
-  const bessel: number[] = new Array(startOrder + 2).fill(0);
-  bessel[startOrder] = 1;
-  for (let order = startOrder; order > 0; order--) {
-    bessel[order - 1] = ((2 * order) / halfSpanRad) * bessel[order] - bessel[order + 1];
-  }
-  bessel[0] /= 2;
-  const norm = bessel.reduce((sum, value, order) => (order % 2 === 0 ? sum + value : sum), 0);
-  const series = bessel.map((value, order) => (order % 4 < 2 ? value : -value) / norm);
-  while (Math.abs(series[series.length - 1]) < TRUNCATION_LIMIT) series.pop();
-  if (series.length % 2 === 1) series.push(0);
-  return series;
+/** The parts of a function that are symmetric and antisymmetric about the centre of a block. */
+interface EvenOdd {
+  readonly even: readonly number[];
+  readonly odd: readonly number[];
 }
 
-const SERIES_BY_CONSTITUENT = CONSTITUENTS.map(({ radiansPerMs }) =>
-  computeChebyshevSeries(radiansPerMs * HALF_SPAN_MS),
-);
-const ORDER_COUNT = Math.max(...SERIES_BY_CONSTITUENT.map((series) => series.length));
+interface MatrixRow extends EvenOdd {
+  /** The entries before this index are zero. */
+  readonly firstIndex: number;
+}
 
-/** T_k(x) for each sample from the centre (x = 0) to the end of the span (x = 1). */
-const POLYNOMIALS_BY_SAMPLE = Array.from({ length: SAMPLES_PER_SIDE + 1 }, (_, sampleIndex) => {
+/** Row k holds each constituent's Chebyshev coefficients of order 2k (cosine) and 2k + 1 (sine). */
+function createSeriesMatrix(): MatrixRow[] {
+  const allSeries = CONSTITUENTS.map(({ radiansPerMs }) =>
+    computeSinusoidSeries(
+      radiansPerMs * HALF_SPAN_MS,
+      radiansPerMs < MIN_OVERTIDE_SPEED ? TRUNCATION_LIMIT : OVERTIDE_TRUNCATION_LIMIT,
+    ),
+  );
+  const rowCount = Math.ceil(Math.max(...allSeries.map((series) => series.length)) / 2);
+  return Array.from({ length: rowCount }, (_, rowIndex) => ({
+    firstIndex: allSeries.findIndex((series) => series.length > 2 * rowIndex),
+    even: allSeries.map((series) => series[2 * rowIndex] ?? 0),
+    odd: allSeries.map((series) => series[2 * rowIndex + 1] ?? 0),
+  }));
+}
+
+const SERIES_MATRIX = createSeriesMatrix();
+
+/** Row n holds the Chebyshev polynomials at the sample that is n steps from the centre. */
+const SAMPLE_MATRIX = Array.from({ length: SAMPLES_PER_SIDE + 1 }, (_, sampleIndex): MatrixRow => {
   const angleRad = Math.acos(sampleIndex / SAMPLES_PER_SIDE);
-  return Array.from({ length: ORDER_COUNT }, (_, order) => Math.cos(order * angleRad));
+  return {
+    firstIndex: 0,
+    even: SERIES_MATRIX.map((_, index) => Math.cos(2 * index * angleRad)),
+    odd: SERIES_MATRIX.map((_, index) => Math.cos((2 * index + 1) * angleRad)),
+  };
 });
 
 /**
@@ -55,36 +65,48 @@ export function computeBlockSamples(
   amplitudesM: Phasors,
   atCentre: Phasors,
 ): number[] {
-  const series = sumConstituentSeries(amplitudesM, atCentre);
-  const samplesM: number[] = new Array(2 * SAMPLES_PER_SIDE + 1).fill(0);
-  for (let sampleIndex = 0; sampleIndex <= SAMPLES_PER_SIDE; sampleIndex++) {
-    const polynomials = POLYNOMIALS_BY_SAMPLE[sampleIndex];
-    let evenM = z0M;
-    let oddM = 0;
-    for (let order = 0; order < ORDER_COUNT; order += 2) {
-      evenM += series[order] * polynomials[order];
-      oddM += series[order + 1] * polynomials[order + 1];
-    }
-    samplesM[SAMPLES_PER_SIDE + sampleIndex] = evenM + oddM;
-    samplesM[SAMPLES_PER_SIDE - sampleIndex] = evenM - oddM;
-  }
+  const series = multiplyMatrix(SERIES_MATRIX, computeWeights(amplitudesM, atCentre));
+  const { even, odd } = multiplyMatrix(SAMPLE_MATRIX, series);
+  const samplesM: number[] = [];
+  for (let index = SAMPLES_PER_SIDE; index > 0; index--)
+    samplesM.push(z0M + even[index] - odd[index]);
+  for (let index = 0; index <= SAMPLES_PER_SIDE; index++)
+    samplesM.push(z0M + even[index] + odd[index]);
   return samplesM;
 }
 
-function sumConstituentSeries(amplitudesM: Phasors, atCentre: Phasors): number[] {
-  const sum: number[] = new Array(ORDER_COUNT).fill(0);
-  for (let index = 0; index < SERIES_BY_CONSTITUENT.length; index++) {
-    const realM = amplitudesM.real[index];
-    const imaginaryM = amplitudesM.imaginary[index];
-    const real = atCentre.real[index];
-    const imaginary = atCentre.imaginary[index];
-    const cosineWeightM = realM * real + imaginaryM * imaginary;
-    const sineWeightM = imaginaryM * real - realM * imaginary;
-    const series = SERIES_BY_CONSTITUENT[index];
-    for (let order = 0; order < series.length; order += 2) {
-      sum[order] += cosineWeightM * series[order];
-      sum[order + 1] += sineWeightM * series[order + 1];
-    }
+/** Writes each constituent as even·cos ωτ + odd·sin ωτ, where τ is the time from the centre. */
+function computeWeights(amplitudesM: Phasors, atCentre: Phasors): EvenOdd {
+  const { real: realPartsM, imaginary: imaginaryPartsM } = amplitudesM;
+  const { real: realParts, imaginary: imaginaryParts } = atCentre;
+  const even = realPartsM.slice();
+  const odd = realPartsM.slice();
+  for (let index = even.length - 1; index >= 0; index--) {
+    const realM = realPartsM[index];
+    const imaginaryM = imaginaryPartsM[index];
+    const real = realParts[index];
+    const imaginary = imaginaryParts[index];
+    even[index] = realM * real + imaginaryM * imaginary;
+    odd[index] = imaginaryM * real - realM * imaginary;
   }
-  return sum;
+  return { even, odd };
+}
+
+/** The engine spends most of its time in this loop. */
+function multiplyMatrix(rows: readonly MatrixRow[], { even, odd }: EvenOdd): EvenOdd {
+  const columnCount = even.length;
+  const evenSums: number[] = [];
+  const oddSums: number[] = [];
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
+    const { firstIndex, even: evenRow, odd: oddRow } = rows[rowIndex];
+    let evenSum = 0;
+    let oddSum = 0;
+    for (let index = firstIndex; index < columnCount; index++) {
+      evenSum += evenRow[index] * even[index];
+      oddSum += oddRow[index] * odd[index];
+    }
+    evenSums[rowIndex] = evenSum;
+    oddSums[rowIndex] = oddSum;
+  }
+  return { even: evenSums, odd: oddSums };
 }

@@ -1,3 +1,4 @@
+import { MS_PER_HOUR } from '@/time/durations';
 import { containsTime, type Interval } from '@/time/intervals';
 
 import type { TideModel } from '../tideModel';
@@ -14,28 +15,38 @@ import { getEquilibriumPhasors } from './equilibriumPhasors';
 /** The curve is within this distance of the direct sum. */
 export const CURVE_TOLERANCE_M = 0.0005;
 
+/**
+ * Blocks start at 04:30 and 16:30 UTC. Three of them then hold a local day and the six hours on
+ * either side of it that decide its first and last high or low water.
+ */
+export const BLOCK_ORIGIN_MS = 4.5 * MS_PER_HOUR;
+
 /** About 10 MB for all models together. */
 const MAX_CACHED_BLOCK_COUNT = 8192;
 const getCachedBlock = createBoundedCache<CurveBlock>(MAX_CACHED_BLOCK_COUNT);
 
+function getBlockIndex(timeMs: number): number {
+  return Math.floor((timeMs - BLOCK_ORIGIN_MS) / BLOCK_DURATION_MS);
+}
+
 function getBlock(model: TideModel, blockIndex: number): CurveBlock {
   return getCachedBlock(model.blocksByIndex, blockIndex, () => {
-    const startMs = blockIndex * BLOCK_DURATION_MS;
+    const startMs = BLOCK_ORIGIN_MS + blockIndex * BLOCK_DURATION_MS;
     const atCentre = getEquilibriumPhasors(startMs + BLOCK_DURATION_MS / 2, model.nodalProfile);
     return createCurveBlock(startMs, computeBlockSamples(model.z0M, model.amplitudesM, atCentre));
   });
 }
 
 export function getCurveHeight(model: TideModel, timeMs: number): number {
-  const blockIndex = Math.floor(timeMs / BLOCK_DURATION_MS);
+  const blockIndex = getBlockIndex(timeMs);
   const block = model.blocksByIndex.get(blockIndex) ?? getBlock(model, blockIndex);
   return interpolateHeight(block, timeMs);
 }
 
 /** Returns every local maximum and minimum in `period`. The curve is monotonic between them. */
 export function listTurningPoints(model: TideModel, period: Interval): TurningPoint[] {
-  const firstIndex = Math.floor((period.startMs - 1) / BLOCK_DURATION_MS);
-  const lastIndex = Math.floor((period.endMs - 1) / BLOCK_DURATION_MS);
+  const firstIndex = getBlockIndex(period.startMs - 1);
+  const lastIndex = getBlockIndex(period.endMs - 1);
   const turningPoints: TurningPoint[] = [];
   let wasRising: boolean | undefined;
   for (let blockIndex = firstIndex; blockIndex <= lastIndex; blockIndex++) {

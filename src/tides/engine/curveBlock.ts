@@ -29,13 +29,12 @@ const BISECTION_COUNT = 11;
 
 export function createCurveBlock(startMs: number, samplesM: readonly number[]): CurveBlock {
   const heightsM = samplesM.slice(MARGIN_SAMPLE_COUNT, -MARGIN_SAMPLE_COUNT);
-  const slopes: number[] = [];
-  for (let index = 0; index <= CELLS_PER_BLOCK; index++) {
-    // Sixth-order central difference around samplesM[index + 3].
+  const slopes = heightsM.slice();
+  for (let index = 0; index < slopes.length; index++) {
+    // Fourth-order central difference around samplesM[index + 2].
     slopes[index] =
-      0.75 * (samplesM[index + 4] - samplesM[index + 2]) -
-      0.15 * (samplesM[index + 5] - samplesM[index + 1]) +
-      (samplesM[index + 6] - samplesM[index]) / 60;
+      (8 * (samplesM[index + 3] - samplesM[index + 1]) - samplesM[index + 4] + samplesM[index]) /
+      12;
   }
   const turningPoints = findSplineTurningPoints({ startMs, heightsM, slopes });
   return { startMs, heightsM, slopes, turningPoints };
@@ -54,7 +53,7 @@ export function interpolateHeight({ startMs, heightsM, slopes }: Spline, timeMs:
 function findSplineTurningPoints(spline: Spline): TurningPoint[] {
   const { heightsM, slopes } = spline;
   const turningPoints: TurningPoint[] = [];
-  for (let cellIndex = 0; cellIndex < CELLS_PER_BLOCK; cellIndex++) {
+  for (let cellIndex = 0; cellIndex + 1 < slopes.length; cellIndex++) {
     // The Bézier coefficients of the cell's slope. Where they share a sign, it has no root.
     const first = slopes[cellIndex];
     const last = slopes[cellIndex + 1];
