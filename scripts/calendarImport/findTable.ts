@@ -1,5 +1,8 @@
 import Papa from 'papaparse';
 
+import { parseWallTime } from '@/i18n/parseWallTime';
+
+import { parseCalendarDate } from './parseCalendarDate';
 import { splitWords } from './words';
 
 export interface Row {
@@ -22,6 +25,8 @@ export interface Table {
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
+/** `#REF!` and `####` are spreadsheet errors, not comments. */
+const COMMENT_PATTERN = /^#\s/;
 const DATE_WORD = /^(dates?|datum)$/;
 const DAY_WORD = /^(day|jour|dag)$/;
 const OPEN_WORD = /^(open|ouv|from$|start|debut|van$|vanaf|begin|locking|sas$|schutting)/;
@@ -30,17 +35,24 @@ const CLOSE_WORD = /^(clos|shut|ferm|to$|until|end$|fin$|sluit|dicht|gesloten|to
 const HEIGHT_WORD = /^(height|level|depth|hauteur|niveau|cote|hoogte|waterstand|peil|coef)/;
 const NON_LOCAL_WORD = /^(utc|gmt|tu|min|minutes)$/;
 
-/** Finds the header row, which also settles the delimiter: a title above it may contain any. */
+/**
+ * A title may contain any delimiter and any column name. So the delimiter is the first that gives
+ * a row of data, and the header is the last row above that one to name the columns.
+ */
 export function findTable(text: string): Table {
-  for (const delimiter of DELIMITERS) {
+  const parses = DELIMITERS.map((delimiter) => {
     const { rows, quoteErrorLine } = parseRows(text, delimiter);
-    const headerIndex = rows.findIndex(({ cells }) => findColumns(cells) !== null);
-    const header = rows[headerIndex];
+    return { rows, quoteErrorLine, dataIndex: rows.findIndex(isDataRow) };
+  });
+  const parsesWithData = parses.filter(({ dataIndex }) => dataIndex >= 0);
+  for (const { rows, quoteErrorLine, dataIndex } of [...parsesWithData, ...parses]) {
+    const candidates = dataIndex >= 0 ? rows.slice(0, dataIndex).reverse() : rows;
+    const header = candidates.find(({ cells }) => findColumns(cells) !== null);
     const columns = header && findColumns(header.cells);
     if (!columns) continue;
     if (quoteErrorLine) throw new Error(`Line ${quoteErrorLine}: a quotation mark is not closed`);
     checkHeader(header, columns);
-    return { header, columns, rows: rows.slice(headerIndex + 1) };
+    return { header, columns, rows: rows.slice(rows.indexOf(header) + 1) };
   }
   throw new Error(
     'No header row found. Expected UTF-8 CSV with the columns "Date, Open, Close", ' +
@@ -58,9 +70,13 @@ function parseRows(text: string, delimiter: string): { rows: Row[]; quoteErrorLi
     return { lineNumber, cells: cells.map((cell) => cell.trim()) };
   });
   return {
-    rows: rows.filter(({ cells }) => cells.some(Boolean)),
+    rows: rows.filter(({ cells }) => cells.some(Boolean) && !COMMENT_PATTERN.test(cells[0])),
     quoteErrorLine: errors[0] && rows[errors[0].row ?? 0].lineNumber,
   };
+}
+
+function isDataRow({ cells }: Row): boolean {
+  return cells.some((cell) => parseWallTime(cell) !== null) && cells.some(parseCalendarDate);
 }
 
 function findColumns(cells: readonly string[]): Columns | null {

@@ -117,7 +117,14 @@ function buildStatePhrase(
     const key = state.status === 'closed' && isHeadline ? 'nextLocking' : 'locking';
     return t(`${precision}.${key}`, formatEdge(window.endMs));
   }
-  if (state.status === 'closed') return t(`${precision}.opens`, formatEdge(window.startMs));
+  if (state.status === 'closed') {
+    const { timeZone } = harbour;
+    const readsAt =
+      isHeadline &&
+      precision === 'exact' &&
+      getLocalDate(window.startMs, timeZone) === getLocalDate(referenceMs, timeZone);
+    return t(readsAt ? 'exact.opensAt' : `${precision}.opens`, formatEdge(window.startMs));
+  }
   if (window.endMs === Infinity) return t('state.alwaysOpen');
   return t(`${precision}.${isHeadline ? 'openUntil' : 'until'}`, formatEdge(window.endMs));
 }
@@ -139,6 +146,6 @@ function isOwnBasis(harbour: Harbour, window: AccessWindow): boolean {
   }
 }
 
-function capitalize(text: string): string {
+export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -1,4 +1,5 @@
-import { LEVEL_FIELDS } from './harbour';
+import type { ScheduleEntry } from './calendarSchema';
+import { LEVEL_FIELDS, type Harbour, type HarbourCalendar } from './harbour';
 import type { HarbourRecord } from './harbourSchema';
 import { OWN_FIELDS, type OwnField, type OwnFigures } from './ownFiguresSchema';
 import type { Rule } from './rules/ruleSchema';
@@ -12,7 +13,30 @@ export interface OwnEntry {
    * for a record that an update removed. For a harbour of the user's it is the only record.
    */
   readonly baseRecord: HarbourRecord;
+  /** The calendar's entries, at that time, for the dates that the user gave times for. */
+  readonly baseEntries: readonly ScheduleEntry[];
   readonly isOwnHarbour: boolean;
+}
+
+export type OwnHarbourIdentity = Pick<
+  HarbourRecord,
+  'name' | 'region' | 'type' | 'lat' | 'lon' | 'referencePointId'
+>;
+
+export function createOwnRecord(id: string, identity: OwnHarbourIdentity): HarbourRecord {
+  return { ...identity, id, confidence: 'unsourced', sources: [] };
+}
+
+export function createOwnEntry(
+  { record, origin, calendar }: Pick<Harbour, 'record' | 'origin' | 'calendar'>,
+  figures: OwnFigures,
+): OwnEntry {
+  return {
+    figures,
+    baseRecord: record,
+    baseEntries: listOverriddenEntries(figures, calendar),
+    isOwnHarbour: origin === 'own',
+  };
 }
 
 export function applyOwnFigures(record: HarbourRecord, figures: OwnFigures): HarbourRecord {
@@ -30,22 +54,31 @@ export function applyOwnFigures(record: HarbourRecord, figures: OwnFigures): Har
 }
 
 export function findUpdatedFields(
-  { figures, baseRecord }: OwnEntry,
+  { figures, baseRecord, baseEntries }: OwnEntry,
   record: HarbourRecord,
+  calendar: HarbourCalendar | null,
 ): OwnField[] {
-  return OWN_FIELDS.filter(
-    (field) =>
-      figures[field] !== undefined &&
-      serializeField(baseRecord, field) !== serializeField(record, field),
-  );
+  function listVersions(field: OwnField): [unknown, unknown] {
+    if (field === 'scheduleEntries') return [baseEntries, listOverriddenEntries(figures, calendar)];
+    if (field === 'tideRule') return [findTideRule(baseRecord), findTideRule(record)];
+    return [baseRecord[field], record[field]];
+  }
+
+  return OWN_FIELDS.filter((field) => {
+    // Both versions passed through one schema, so equal values have the same key order.
+    const [before, after] = listVersions(field).map((value) => JSON.stringify(value));
+    return figures[field] !== undefined && before !== after;
+  });
 }
 
 export function findTideRule(record: HarbourRecord): Rule | undefined {
   return record.rules?.find(isTideRule);
 }
 
-/** Records have passed through the same schema, so equal values have the same key order. */
-function serializeField(record: HarbourRecord, field: OwnField): string | undefined {
-  if (field === 'scheduleEntries') return undefined;
-  return JSON.stringify(field === 'tideRule' ? findTideRule(record) : record[field]);
+function listOverriddenEntries(
+  { scheduleEntries = [] }: OwnFigures,
+  calendar: HarbourCalendar | null,
+): ScheduleEntry[] {
+  const dates = new Set(scheduleEntries.map(({ date }) => date));
+  return [...dates].flatMap((date) => calendar?.listEntries(date) ?? []);
 }

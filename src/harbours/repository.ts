@@ -21,6 +21,7 @@ export const HARBOUR_TABLES_V1 = `
     harbour_id TEXT PRIMARY KEY,
     figures TEXT NOT NULL,
     base_record TEXT NOT NULL,
+    base_entries TEXT NOT NULL,
     is_own_harbour INTEGER NOT NULL
   );
   CREATE TABLE berth_offsets (
@@ -89,14 +90,16 @@ export async function selectOwnEntries(connection: SqlConnection): Promise<Map<s
     harbour_id: string;
     figures: string;
     base_record: string;
+    base_entries: string;
     is_own_harbour: number;
-  }>('SELECT harbour_id, figures, base_record, is_own_harbour FROM own_figures');
+  }>('SELECT harbour_id, figures, base_record, base_entries, is_own_harbour FROM own_figures');
   return new Map(
     rows.map((row) => [
       row.harbour_id,
       {
         figures: JSON.parse(row.figures) as OwnFigures,
         baseRecord: JSON.parse(row.base_record) as HarbourRecord,
+        baseEntries: JSON.parse(row.base_entries) as ScheduleEntry[],
         isOwnHarbour: row.is_own_harbour === 1,
       },
     ]),
@@ -105,12 +108,13 @@ export async function selectOwnEntries(connection: SqlConnection): Promise<Map<s
 
 export function upsertOwnEntry(connection: SqlConnection, entry: OwnEntry): Promise<void> {
   return connection.run(
-    `INSERT OR REPLACE INTO own_figures (harbour_id, figures, base_record, is_own_harbour)
-     VALUES (?, ?, ?, ?)`,
+    `INSERT OR REPLACE INTO own_figures
+     (harbour_id, figures, base_record, base_entries, is_own_harbour) VALUES (?, ?, ?, ?, ?)`,
     [
       entry.baseRecord.id,
       JSON.stringify(entry.figures),
       JSON.stringify(entry.baseRecord),
+      JSON.stringify(entry.baseEntries),
       Number(entry.isOwnHarbour),
     ],
   );

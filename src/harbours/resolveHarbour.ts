@@ -21,7 +21,7 @@ export interface DatumReference {
 export interface HarbourInputs {
   readonly record: HarbourRecord;
   readonly origin?: Harbour['origin'];
-  readonly calendar?: HarbourCalendar;
+  readonly calendar?: HarbourCalendar | null;
   readonly ownEntry?: OwnEntry;
   readonly berthOffsetM?: number;
 }
@@ -46,6 +46,7 @@ export function resolveHarbour(
     origin === 'removed' ? (record.noTimesReason ?? 'noData') : record.noTimesReason;
   const isDepthChecked = hasTide && statedReason !== 'notTidal';
   const isShut = statedReason === 'closedToYachts' || statedReason === 'outOfService';
+  const usableCalendar = isShut ? null : (calendar ?? null);
   return {
     ...converted,
     ...resolveLevels(isDepthChecked ? converted : null, berthOffsetM),
@@ -57,8 +58,8 @@ export function resolveHarbour(
       statedReason && !isReasonLifted(statedReason, record, ownFigures)
         ? statedReason
         : deriveNoTimesReason(converted, hasTide),
-    calendar: isShut ? null : (calendar ?? null),
-    updatedFields: ownEntry ? findUpdatedFields(ownEntry, record) : [],
+    calendar: usableCalendar,
+    updatedFields: ownEntry ? findUpdatedFields(ownEntry, record, usableCalendar) : [],
     origin,
     berthOffsetM,
     record,

@@ -9,9 +9,10 @@ import type { TideStore } from '@/tides/store';
 
 import { createAccessCalculator, type AccessCalculator } from './accessCalculator';
 import type { Harbour } from './harbour';
-import { harbourRecordSchema, type HarbourRecord } from './harbourSchema';
+import { harbourRecordSchema } from './harbourSchema';
 import { listHarbours } from './listHarbours';
-import type { OwnEntry } from './ownFigures';
+import { createOwnEntry, createOwnRecord } from './ownFigures';
+import type { OwnEntry, OwnHarbourIdentity } from './ownFigures';
 import { ownFiguresSchema, type OwnFigures } from './ownFiguresSchema';
 import {
   deleteOwnEntry,
@@ -21,11 +22,6 @@ import {
   upsertBerthOffset,
   upsertOwnEntry,
 } from './repository';
-
-export type OwnHarbourIdentity = Pick<
-  HarbourRecord,
-  'name' | 'region' | 'type' | 'lat' | 'lon' | 'referencePointId'
->;
 
 export interface HarbourStore {
   /** In name order. */
@@ -140,19 +136,17 @@ export async function createHarbourStore({
       berthOffsets.setValue(new Map(berthOffsets.getValue()).set(harbourId, offsetM));
     },
 
-    saveOwnFigures({ id, record, origin }, figures) {
-      const isOwnHarbour = origin === 'own';
+    saveOwnFigures(harbour, figures) {
       const isEmpty = Object.values(figures).every((value) => value === undefined);
-      return isEmpty && origin === 'bundled'
-        ? deleteOwnFigures(id)
-        : saveOwnEntry({ figures, baseRecord: record, isOwnHarbour });
+      return isEmpty && harbour.origin === 'bundled'
+        ? deleteOwnFigures(harbour.id)
+        : saveOwnEntry(createOwnEntry(harbour, figures));
     },
 
     async saveOwnHarbour(identity, figures, harbourId) {
       const id = harbourId ?? `own-${cryptography.createUuid().toLowerCase()}`;
-      const record = { ...identity, id, confidence: 'unsourced', sources: [] };
-      const baseRecord = harbourRecordSchema.parse(record);
-      await saveOwnEntry({ figures, baseRecord, isOwnHarbour: true });
+      const record = harbourRecordSchema.parse(createOwnRecord(id, identity));
+      await saveOwnEntry(createOwnEntry({ record, origin: 'own', calendar: null }, figures));
       return id;
     },
 

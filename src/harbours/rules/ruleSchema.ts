@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 import { levelSchema } from '../levelSchema';
 
-const offsetMinSchema = z.int().min(-360).max(360);
+export const MAX_OFFSET_MIN = 360;
+
+const offsetMinSchema = z.int().min(-MAX_OFFSET_MIN).max(MAX_OFFSET_MIN);
 const coefficientSchema = z.int().min(20).max(120);
 /** `HH:MM` on the harbour's clock; `24:00` is the end of the day. */
 const wallTimeSchema = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Expected HH:MM');

@@ -12,6 +12,7 @@ export const access = {
     until: 'until {{time}}',
     from: 'from {{time}}',
     opens: 'opens {{time}}',
+    opensAt: 'opens at {{time}}',
     locking: 'locking {{time}}',
     nextLocking: 'next locking {{time}}',
   },

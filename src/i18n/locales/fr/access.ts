@@ -15,6 +15,7 @@ export const access: Translation<typeof english> = {
     until: 'jusqu’à {{time}}',
     from: 'dès {{time}}',
     opens: 'ouvre {{time}}',
+    opensAt: 'ouvre à {{time}}',
     locking: 'sas {{time}}',
     nextLocking: 'prochain sas {{time}}',
   },

@@ -1,4 +1,137 @@
 import type { Translation } from '../../Translation';
 import type { figures as english } from '../en/figures';
 
-export const figures: Translation<typeof english> = {};
+export const figures: Translation<typeof english> = {
+  title: 'Mes données',
+  newTitle: 'Ajouter un port',
+  editTitle: 'Modifier mon port',
+  introduction:
+    'Reprenez les chiffres d’un almanach ou de la capitainerie. Ils restent sur cet appareil et valent pour la carte, les widgets et les alertes.',
+  notTidal:
+    'Ici, le niveau ne suit pas la marée du large\u00a0: seuls les horaires publiés par le port sont utilisables.',
+  invalid: 'Vérifiez les champs signalés.',
+  onRecord: 'Sur la fiche\u00a0: {{value}}',
+  datums: { CD: 'zéro des cartes', NAP: 'NAP', TAW: 'TAW' },
+  field: {
+    sillLevel: 'cote du seuil',
+    approachLevel: 'cote du chenal',
+    bottomLevel: 'cote du fond',
+    tideRule: 'règle d’ouverture',
+    scheduleEntries: 'horaires publiés',
+    phone: 'numéro de téléphone',
+    referencePointId: 'point de référence',
+  },
+  identity: {
+    name: 'Nom',
+    invalidName: 'Saisissez un nom de 1 à {{max}} caractères.',
+    position: 'Position',
+    dropPin: 'Placer un repère',
+    noPosition: 'Placez un repère sur la carte.',
+    map: 'Position du port sur la carte',
+    type: 'Type',
+    types: {
+      lock: 'Un sas entre deux portes',
+      gate: 'Ouverte une partie de chaque marée',
+      sill: 'Franchissable avec assez d’eau',
+      drying: 'Le fond découvre ou manque d’eau',
+    },
+  },
+  point: {
+    title: 'Marée',
+    label: 'Point de référence',
+    choose: 'Choisir',
+    footer:
+      'Choisissez un point du même plan d’eau. En rivière ou derrière un barrage, le plus proche peut être décalé de plusieurs heures.',
+    required: 'Choisissez un point de référence.',
+    noLandDatum:
+      'Les cotes NAP et TAW ne sont pas convertibles à ce point. Choisissez-en un autre.',
+  },
+  levels: {
+    title: 'Cotes',
+    datum: 'Référence des hauteurs',
+    chartDatum: 'Zéro des cartes',
+    footer: 'Hauteur au-dessus du {{datum}}. Pour une profondeur en dessous, tapez un signe moins.',
+    labels: { sillLevel: 'Seuil', approachLevel: 'Chenal', bottomLevel: 'Fond' },
+    hints: {
+      sillLevel: 'Sommet du seuil',
+      approachLevel: 'Point le plus haut du chenal',
+      bottomLevel: 'Aux postes d’échouage',
+    },
+  },
+  rule: {
+    title: 'Règle d’ouverture',
+    recorded: 'Celle de la fiche',
+    none: 'Aucune règle de marée',
+    gateHeights: 'À une hauteur de marée',
+    highWaterOffsets: 'Autour de la pleine mer',
+    footer:
+      'Votre règle remplace celle de la fiche. Les heures de service et les autres limites restent appliquées.',
+    gateOpen: 'Hauteur d’ouverture',
+    gateOpenHint: 'Marée au-dessus du {{datum}}',
+    gateClose: 'Hauteur de fermeture',
+    gateCloseHint: 'Si elle diffère',
+    beforeHw: 'Avant la pleine mer',
+    afterHw: 'Après la pleine mer',
+    minuteUnit: 'min',
+    notMinutes: 'Saisissez des minutes entières de 0 à {{max}}, par exemple 150.',
+    neverOpen: 'Avec 0 avant et 0 après, le port n’ouvre jamais.',
+  },
+  times: {
+    title: 'Horaires publiés',
+    add: 'Ajouter une ouverture',
+    footer:
+      'En heure locale du port. À une date où vous saisissez des horaires, aucune autre ouverture n’est affichée.',
+    changeDate: '{{date}}. Changer la date',
+    remove: 'Supprimer cette ouverture du {{date}}',
+    open: 'Ouverture',
+    close: 'Fermeture',
+    nextDay: 'Le lendemain',
+    lockingHint: 'Vide pour un sas ponctuel',
+    opensAtMidnight: 'Saisissez 00:00 à la date suivante.',
+    closesTooEarly:
+      'Saisissez une heure après l’ouverture. À cheval sur minuit, 12 heures au plus.',
+    overlap: 'Cette ouverture en chevauche une autre.',
+  },
+  preview: {
+    title: 'Pour votre bateau',
+    incomplete: 'Complétez les données ci-dessus pour voir les créneaux.',
+    requiredHeight: 'Il faut à votre bateau {{height}} de marée au-dessus du zéro des cartes.',
+    depthNotChecked: 'La hauteur d’eau n’est pas vérifiée.',
+    needsLevel: 'Saisissez une cote pour obtenir des créneaux.',
+    needsRule: 'Saisissez une règle d’ouverture ou des horaires pour obtenir des créneaux.',
+    needsTimes: 'Saisissez des horaires publiés pour obtenir des créneaux.',
+  },
+  phone: {
+    title: 'Capitainerie',
+    label: 'Téléphone',
+    invalid: 'Saisissez un numéro de 6 à 15 chiffres.',
+  },
+  reset: {
+    action: 'Effacer mes données',
+    title: 'Effacer vos données\u00a0?',
+    message: '{{name}} reprend les données de sa fiche. Les vôtres sont supprimées.',
+    confirm: 'Effacer',
+  },
+  delete: {
+    action: 'Supprimer ce port',
+    title: 'Supprimer ce port\u00a0?',
+    message: '{{name}} et vos données pour ce port sont supprimés de cet appareil.',
+    confirm: 'Supprimer',
+  },
+  notice: {
+    ownTitle: 'Vos données sont utilisées',
+    own: 'Saisi par vous\u00a0: {{fields}}.',
+    ownHarbourTitle: 'Votre port',
+    ownHarbour: 'Vous l’avez ajouté, et toutes ses données sont les vôtres.',
+    updatedTitle: 'Une mise à jour a changé une donnée que vous aviez remplacée',
+    updatedValue: 'Nouvelle valeur ({{field}})\u00a0: {{value}}',
+    withdrawnValue: 'Valeur retirée de la fiche\u00a0: {{field}}.',
+    updatedTimes: 'Le calendrier a changé à une date dont vous aviez saisi les horaires.',
+    stillApplies: 'Votre donnée reste appliquée.',
+    review: 'Enregistrez pour garder la vôtre, ou effacez-la pour suivre la fiche.',
+    removedTitle: 'Retiré des données de Halftide',
+    removed:
+      'Une mise à jour a retiré ce port. Il reste affiché grâce à vos données\u00a0; vérifiez-les auprès de la capitainerie.',
+  },
+  notFound: { title: 'Port introuvable', message: 'Ce lien ne mène à aucun port de Halftide.' },
+};

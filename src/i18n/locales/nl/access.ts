@@ -15,6 +15,7 @@ export const access: Translation<typeof english> = {
     until: 'tot {{time}}',
     from: 'vanaf {{time}}',
     opens: 'opent {{time}}',
+    opensAt: 'opent om {{time}}',
     locking: 'schutting {{time}}',
     nextLocking: 'volgende schutting {{time}}',
   },

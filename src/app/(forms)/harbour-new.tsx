@@ -1,0 +1,1 @@
+export { NewHarbourScreen as default } from '@/harbours/components/figures/FiguresScreen';

@@ -1,0 +1,105 @@
+import { z } from 'zod';
+
+import { isOnChart } from '@/coastline/viewport';
+import type { Region } from '@/geo/regions';
+import type { Locale } from '@/i18n/locale';
+import type { TideCatalogue } from '@/tides/catalogue';
+
+import { LEVEL_FIELDS, type Harbour } from '../harbour';
+import { createOwnEntry, createOwnRecord, type OwnHarbourIdentity } from '../ownFigures';
+import type { OwnFigures } from '../ownFiguresSchema';
+import { resolveHarbour } from '../resolveHarbour';
+import { createFieldReader, type FieldReader } from './fieldReader';
+import { isOwnHarbourForm, selectDatum, type FiguresFormValues } from './formValues';
+import { readFigures } from './readFigures';
+
+export interface FormContext {
+  readonly locale: Locale;
+  readonly catalogue: TideCatalogue;
+  /** Null for a new harbour. */
+  readonly harbour: Harbour | null;
+}
+
+export interface FiguresInput {
+  readonly figures: OwnFigures;
+  /** Set for a harbour of the user's. */
+  readonly identity: OwnHarbourIdentity | null;
+  /** The harbour as it will be once saved. */
+  readonly draft: Harbour;
+}
+
+const MAX_NAME_LENGTH = 40;
+
+export function createFiguresFormSchema(
+  context: FormContext,
+): z.ZodType<FiguresInput, FiguresFormValues> {
+  return z.custom<FiguresFormValues>().transform((values, refinementContext) => {
+    const reader = createFieldReader(refinementContext);
+    const isOwn = isOwnHarbourForm(context.harbour);
+    const identity = isOwn ? readIdentity(values, context, reader) : null;
+    const datum = selectDatum(values.datum, findRegion(values.referencePointId, context));
+    const figures = {
+      ...readFigures(values, { ...context, ...reader, datum }),
+      referencePointId: isOwn ? undefined : (values.referencePointId ?? undefined),
+    };
+    const draft = createDraft(identity, figures, context);
+    if (!draft) return z.NEVER;
+    checkReferencePoint(draft, context.locale, reader);
+    return { figures, identity, draft };
+  });
+}
+
+/** A harbour of the user's takes the region of its reference point. */
+export function findRegion(
+  pointId: string | null,
+  { harbour, catalogue }: Omit<FormContext, 'locale'>,
+): Region | undefined {
+  if (!isOwnHarbourForm(harbour)) return harbour?.region;
+  return pointId === null ? undefined : catalogue.getPoint(pointId)?.region;
+}
+
+function readIdentity(
+  { name, type, position, referencePointId }: FiguresFormValues,
+  context: FormContext,
+  { addError }: FieldReader,
+): OwnHarbourIdentity | null {
+  const t = context.locale.i18n.getFixedT(null, 'figures');
+  const cleanName = name.trim().replace(/\s+/g, ' ');
+  const region = findRegion(referencePointId, context);
+  if (cleanName === '' || [...cleanName].length > MAX_NAME_LENGTH) {
+    addError(['name'], t('identity.invalidName', { max: MAX_NAME_LENGTH }));
+  }
+  if (!position || !isOnChart(position)) addError(['position'], t('identity.noPosition'));
+  if (!region) addError(['referencePointId'], t('point.required'));
+  return position && region
+    ? { name: cleanName, type, region, lat: position.lat, lon: position.lon, referencePointId }
+    : null;
+}
+
+function createDraft(
+  identity: OwnHarbourIdentity | null,
+  figures: OwnFigures,
+  { harbour, catalogue }: FormContext,
+): Harbour | null {
+  const base = identity
+    ? { record: createOwnRecord('draft', identity), origin: 'own' as const, calendar: null }
+    : harbour;
+  if (!base) return null;
+  const { record, origin, calendar } = base;
+  const ownEntry = createOwnEntry(base, figures);
+  const berthOffsetM = harbour?.berthOffsetM;
+  return resolveHarbour({ record, origin, calendar, ownEntry, berthOffsetM }, catalogue.getPoint);
+}
+
+/** A level that cannot be compared with a tide must not be saved as if it were checked. */
+function checkReferencePoint(draft: Harbour, locale: Locale, { addError }: FieldReader): void {
+  const { governingLevel, noTimesReason, ownFigures, referencePointId } = draft;
+  const hasOwnLevel = LEVEL_FIELDS.some((field) => ownFigures[field]);
+  const isUnusable =
+    (hasOwnLevel && !governingLevel && noTimesReason !== 'notTidal') ||
+    (noTimesReason === 'noReferencePoint' && (ownFigures.tideRule || ownFigures.referencePointId));
+  if (!isUnusable) return;
+  const t = locale.i18n.getFixedT(null, 'figures');
+  if (referencePointId === null) addError(['referencePointId'], t('point.required'));
+  else addError(['referencePointId'], t('point.noLandDatum'));
+}

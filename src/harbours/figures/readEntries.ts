@@ -1,0 +1,47 @@
+import { allowBlankField, createWallTimeFieldSchema } from '@/i18n/fieldSchemas';
+import type { Locale } from '@/i18n/locale';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/time/durations';
+
+import type { ScheduleEntry } from '../calendarSchema';
+import { createScheduleEntry, findOverlaps } from '../scheduleEntries';
+import type { FieldReader } from './fieldReader';
+import type { FiguresFormValues } from './formValues';
+
+/** A longer opening across midnight is more likely two swapped times. */
+const MAX_OVERNIGHT_MIN = 12 * MINUTES_PER_HOUR;
+
+/** Ignores blank rows. At a lock, a row with no closing time is a single locking. */
+export function readEntries(
+  { entries, type }: FiguresFormValues,
+  locale: Locale,
+  { addError, readField }: FieldReader,
+): ScheduleEntry[] {
+  const t = locale.i18n.getFixedT(null, 'figures');
+  const openSchema = createWallTimeFieldSchema(locale);
+  const closeSchema = type === 'lock' ? allowBlankField(openSchema) : openSchema;
+  const rows = entries.flatMap(({ date, open, close }, index) => {
+    if (open.trim() === '' && close.trim() === '') return [];
+    const openMin = readField(['entries', index, 'open'], openSchema, open);
+    const closeMin = readField<number | null>(['entries', index, 'close'], closeSchema, close);
+    if (openMin === undefined || closeMin === undefined) return [];
+    const entry = createScheduleEntry(date, openMin, closeMin);
+    const endMin = entry.closeMin ?? openMin + 1;
+    if (openMin === MINUTES_PER_DAY) {
+      addError(['entries', index, 'open'], t('times.opensAtMidnight'));
+    } else if (
+      endMin === openMin ||
+      (endMin > MINUTES_PER_DAY && endMin - openMin > MAX_OVERNIGHT_MIN)
+    ) {
+      addError(['entries', index, 'close'], t('times.closesTooEarly'));
+    } else {
+      return [{ ...entry, index }];
+    }
+    return [];
+  });
+  for (const [, later] of findOverlaps(rows)) {
+    addError(['entries', later.index, 'open'], t('times.overlap'));
+  }
+  return rows
+    .sort((a, b) => a.date.localeCompare(b.date) || a.openMin - b.openMin)
+    .map(({ date, openMin, closeMin }) => ({ date, openMin, closeMin }));
+}
