@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { predictReducedHeight } from '@/tides/allowance';
 import type { CurveAccess } from '@/tides/components/curve/curveTypes';
 import { TideCurve } from '@/tides/components/curve/TideCurve';
 import { useNowMs } from '@/time/hooks/useClock';
@@ -10,6 +11,7 @@ import { getDayInterval } from '@/time/zones';
 
 import { getNoTimesReason } from '../harbour';
 import type { HarbourContext } from '../page/harbourContext';
+import { joinPhrases } from '../page/harbourText';
 import { describeDayWindows } from '../page/weekRows';
 
 interface HarbourCurveProps {
@@ -43,6 +45,16 @@ export function HarbourCurve({
   const { locale, harbour, tide } = context;
   if (!tide) return null;
   const time = locale.formatter.formatTime(cursorMs, harbour.timeZone);
+  // Where no cross-section follows the cursor, the capsule states the height.
+  const hasCrossSection = access !== undefined && harbour.governingLevel !== null;
+  const label = joinPhrases([
+    cursorMs === nowMs ? t('curve.now', { time }) : time,
+    !hasCrossSection &&
+      locale.formatter.formatLength(
+        predictReducedHeight(tide.model, cursorMs, tide.allowance),
+        'down',
+      ),
+  ]);
   return (
     <TideCurve
       width={width}
@@ -54,7 +66,7 @@ export function HarbourCurve({
       allowance={tide.allowance}
       access={access}
       hasHeightLabels
-      cursor={{ timeMs: cursorMs, label: cursorMs === nowMs ? t('curve.now', { time }) : time }}
+      cursor={{ timeMs: cursorMs, label }}
       onScrub={onScrub}
       accessibilityLabel={accessibilityLabel}
     />

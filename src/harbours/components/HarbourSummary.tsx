@@ -21,8 +21,8 @@ import type { HarbourContext } from '../page/harbourContext';
 import { describeHarbour, formatPhone } from '../page/harbourText';
 import { useDialler } from '../page/useDialler';
 import { useHarbourContext } from '../page/useHarbourContext';
-import { AnswerHeading } from './AnswerHeading';
 import { FavouriteButton } from './FavouriteButton';
+import { HarbourAnswerHeading } from './HarbourAnswerHeading';
 import { HarbourCurve } from './HarbourCurve';
 
 interface HarbourSummaryProps {
@@ -105,7 +105,7 @@ function SummaryTimes({
   const date = getLocalDate(timeMs, context.harbour.timeZone);
   return (
     <View style={styles.summary}>
-      <AnswerHeading answer={buildInstantAnswer(context, timeMs)} isCompact />
+      <HarbourAnswerHeading answer={buildInstantAnswer(context, timeMs)} isCompact />
       {context.tide && height / fontScale >= MIN_CURVE_WINDOW_HEIGHT && (
         <Card style={styles.curve}>
           <HarbourCurve

@@ -3,7 +3,7 @@ import type { Interval } from '@/time/intervals';
 import { getDayInterval, getLocalDate } from '@/time/zones';
 
 import type { AccessCalculator } from '../accessCalculator';
-import { describeState, describeWindow } from '../accessText';
+import { describeReason, describeState, describeWindow } from '../accessText';
 import type { AccessState } from '../accessWindow';
 import type { Harbour } from '../harbour';
 
@@ -46,7 +46,11 @@ function describeNextChange(
   nowMs: number,
 ): string | null {
   const t = locale.i18n.getFixedT(null, 'harbours');
-  if (state.status === 'noTimes') return t('contactOffice');
+  if (state.status === 'noTimes') {
+    return state.reason === 'closedToYachts'
+      ? describeReason(locale, harbour, state)
+      : t('contactOffice');
+  }
   if (state.status === 'closed') {
     const window = state.nextWindow;
     if (!window || window.isLocking || !Number.isFinite(window.endMs)) return null;

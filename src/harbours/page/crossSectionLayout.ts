@@ -22,8 +22,11 @@ export const DIMENSION_TOP_Y = 62;
 const LABEL_COLUMN_WIDTH = 112;
 const BOAT_INSET = 12;
 const PASSING_LEVEL_Y = CROSS_SECTION_HEIGHT - 32;
-const WAITING_TOP_Y = 74;
-const WAITING_KEEL_Y = CROSS_SECTION_HEIGHT - 20;
+/** Limits for a waiting boat: the top of the shortfall, the highest water, the lowest level. */
+const WAITING_TOP_Y = 72;
+const WAITING_WATERLINE_Y = 100;
+const WAITING_LEVEL_Y = CROSS_SECTION_HEIGHT - 32;
+const WAITING_KEEL_Y = CROSS_SECTION_HEIGHT - 18;
 /** The view zooms out to this scale. Larger depths are then drawn shorter than they are. */
 const MIN_POINTS_PER_METRE = 18;
 
@@ -55,17 +58,21 @@ export function computeWaitingLayout(
   const requiredM = draughtM + marginM;
   const shortfallM = Math.max(requiredM - depthM, 0);
   const span = WAITING_KEEL_Y - WAITING_TOP_Y;
-  const contentM = Math.max(shortfallM + draughtM, depthM);
-  const pointsPerMetre = chooseScale(width, span, contentM, requiredM + draughtM);
-  const levelY = WAITING_TOP_Y + Math.min(Math.max(requiredM, depthM) * pointsPerMetre, span - 12);
+  const maxDepth = WAITING_LEVEL_Y - WAITING_WATERLINE_Y;
+  const pointsPerMetre = Math.min(
+    chooseScale(width, span, shortfallM + draughtM, requiredM + draughtM),
+    chooseScale(width, maxDepth, Math.max(depthM, requiredM), requiredM),
+  );
+  const shortfall = Math.min(shortfallM * pointsPerMetre, span - draughtM * pointsPerMetre);
+  const waterlineY = Math.max(WAITING_TOP_Y + shortfall, WAITING_WATERLINE_Y);
+  const requiredY = waterlineY - shortfall;
   return {
     pointsPerMetre,
     dimensionX: width - LABEL_COLUMN_WIDTH,
     boatX: BOAT_INSET + BOAT_EXTENT_M.stern * pointsPerMetre,
-    waterlineY:
-      WAITING_TOP_Y + Math.min(shortfallM * pointsPerMetre, span - draughtM * pointsPerMetre),
-    levelY,
-    requiredY: levelY - requiredM * pointsPerMetre,
+    waterlineY,
+    levelY: requiredY + Math.min(Math.max(requiredM, depthM) * pointsPerMetre, maxDepth),
+    requiredY,
   };
 }
 

@@ -31,7 +31,7 @@ export function buildInstantAnswer(context: HarbourContext, timeMs: number): Har
   const state = calculator.getState(harbour, timeMs, FULL_SEARCH_DAY_COUNT);
   const emphasis = describeCountdown(locale, state, timeMs);
   const detail = describeInstantDetail(context, state, timeMs);
-  const needsReason = state.status === 'closed' && (state.reason !== 'depth' || !state.nextWindow);
+  const needsReason = state.status === 'closed' && state.nextWindow && state.reason !== 'depth';
   return {
     status: state.status,
     hasPin: true,
@@ -101,7 +101,9 @@ function describeInstantDetail(
   state: AccessState,
   timeMs: number,
 ): string {
-  if (state.status === 'noTimes') return describeReason(locale, harbour, state) ?? '';
+  if (state.status === 'noTimes' || (state.status === 'closed' && !state.nextWindow)) {
+    return describeReason(locale, harbour, state) ?? '';
+  }
   const { i18n, formatter } = locale;
   const t = i18n.getFixedT(null, 'harbours');
   if (!harbour.governingLevel || !tide) return t('answer.depthNotChecked');

@@ -30,7 +30,7 @@ export interface HarbourDay {
   readonly windowRows: readonly WindowRow[];
   /** The reason and the next opening, when the boat has no window that day. */
   readonly closureText: string | null;
-  readonly basisText: string;
+  readonly basisText: string | null;
   /** When the boat floats at a berth that is deeper than the harbour's bottom. */
   readonly berthText: string | null;
   readonly neapingText: string | null;
@@ -61,7 +61,12 @@ export function buildHarbourDay(
       date === today ? buildInstantAnswer(context, nowMs) : buildDateAnswer(context, date, nowMs),
     defaultCursorMs: date === today ? nowMs : (firstOpeningMs ?? period.startMs + 12 * MS_PER_HOUR),
     closureText: hasTimes && windows.length === 0 ? describeClosure(context, period) : null,
-    basisText: joinPhrases([...new Set(basisTexts)]),
+    basisText:
+      basisTexts.length > 0
+        ? locale.i18n.getFixedT(null, 'harbours')('windows.basis', {
+            basis: joinPhrases([...new Set(basisTexts)]),
+          })
+        : null,
     berthText: hasTimes && harbour.berthOffsetM < 0 ? describeBerthWindows(context, period) : null,
     neapingText: describeNeaping(context, period, windows, nowMs),
     weekRows: buildWeekRows(context, dayOffset >= 0 && dayOffset < WEEK_DAY_COUNT ? today : date),

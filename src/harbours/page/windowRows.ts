@@ -18,6 +18,8 @@ export interface WindowRow {
 }
 
 const RANGE_SEPARATOR = ' – ';
+/** A longer list, such as hourly lockings, omits the rows that have ended. */
+const MAX_FULL_ROW_COUNT = 6;
 
 /** One row per window of the boat, and one per opening that contains none, in time order. */
 export function buildWindowRows(
@@ -58,7 +60,9 @@ export function buildWindowRows(
       subtitle: t('windows.impassable'),
       openingText: null,
     }));
-  return [...boatRows, ...impassableRows].sort((a, b) => a.window.startMs - b.window.startMs);
+  const rows = [...boatRows, ...impassableRows].sort((a, b) => a.window.startMs - b.window.startMs);
+  const remainingRows = rows.filter(({ window }) => window.endMs > nowMs);
+  return rows.length > MAX_FULL_ROW_COUNT && remainingRows.length > 0 ? remainingRows : rows;
 }
 
 function getPhase(window: Interval, nowMs: number): WindowRow['phase'] {

@@ -10,7 +10,7 @@ interface SeabedProps {
   readonly bottomY: number;
 }
 
-const GRAIN_COUNT = 36;
+const GRAINS_PER_POINT_OF_DEPTH = 1.2;
 /** Irrational steps give an even, repeatable scatter. */
 const GRAIN_STEPS = { x: 0.7548777, y: 0.5698403 };
 /** Grains stay within this share of the width at each side, which leaves the middle for a label. */
@@ -34,10 +34,11 @@ export function Seabed({ width, topY, bottomY }: SeabedProps): ReactElement {
 }
 
 function buildGrainPath(width: number, topY: number, bottomY: number): string {
-  return Array.from({ length: GRAIN_COUNT }, (_, index) => {
+  const depth = Math.max(bottomY - topY, 0);
+  return Array.from({ length: Math.round(depth * GRAINS_PER_POINT_OF_DEPTH) }, (_, index) => {
     const inset = ((index * GRAIN_STEPS.x) % 1) * GRAIN_SIDE_SHARE * width;
     const x = index % 2 === 0 ? inset : width - inset;
-    const y = topY + ((index * GRAIN_STEPS.y) % 1) * Math.max(bottomY - topY, 0);
+    const y = topY + ((index * index * GRAIN_STEPS.y) % 1) * depth;
     return `M${x.toFixed(1)} ${y.toFixed(1)}h.1`;
   }).join('');
 }

@@ -17,7 +17,7 @@ const GLYPH_WIDTHS_EM: readonly (readonly [RegExp, number])[] = [
   [/[\s.,:'’ijl]/, 0.28],
   [/[frt1-]/, 0.42],
   [/[mwMW↑↓]/, 0.92],
-  [/[\d~−]/, 0.65],
+  [/[\d≈−]/, 0.65],
   [/[A-Z]/, 0.72],
 ];
 const DEFAULT_GLYPH_WIDTH_EM = 0.6;

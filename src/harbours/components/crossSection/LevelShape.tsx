@@ -25,7 +25,7 @@ const LABEL_BAND_HEIGHT = 32;
 const COURSE_HEIGHT = 15;
 const BLOCK_WIDTH = 30;
 /** Horizontal points per vertical point of the sides. */
-const SILL_SLOPE = 0.25;
+const SILL_SLOPE = 0.2;
 const BANK_SLOPE = 0.7;
 
 /** The sill as masonry, or any other level as a bank of sand, with its name and height. */
@@ -58,13 +58,13 @@ export function LevelShape({ level, width, left, right, topY }: LevelShapeProps)
         <Path d={`${bankOutline}V${BOTTOM_Y}Z`} fill={colors.seabedFill} />
       )}
       <SvgLabel
-        x={isSill ? (left + right) / 2 : (Math.max(left, 0) + Math.max(right, width - left)) / 2}
-        y={topY + 21}
+        x={(left + right) / 2}
+        y={isSill ? topY + 21 : BOTTOM_Y - 11}
         text={t(`level.${level.kind}`, { height })}
         size={15}
         color={isSill ? colors.onWater : colors.textPrimary}
         anchor="middle"
-        maxWidth={right - left + 8}
+        maxWidth={isSill ? right - left + 4 : right - left - 20}
       />
     </G>
   );

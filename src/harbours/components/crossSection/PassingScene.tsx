@@ -13,7 +13,7 @@ import { useColors } from '@/ui/hooks/useColors';
 import type { BoatClearance } from '../../accessWindow';
 import type { GoverningLevel } from '../../harbour';
 import { computePassingLayout, CROSS_SECTION_HEIGHT } from '../../page/crossSectionLayout';
-import { DimensionStack, type Dimension } from './DimensionStack';
+import { DimensionStack, SURFACE_CLEARANCE, type Dimension } from './DimensionStack';
 import { LevelShape } from './LevelShape';
 
 interface PassingSceneProps {
@@ -47,6 +47,7 @@ export function PassingScene({ width, boat, level, depthM }: PassingSceneProps):
   ): Dimension => ({
     topY,
     bottomY,
+    labelY: Math.max((topY + bottomY) / 2, waterlineY + SURFACE_CLEARANCE),
     value,
     caption,
     color: colors.textPrimary,

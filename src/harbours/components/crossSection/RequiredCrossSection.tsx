@@ -21,8 +21,8 @@ export function RequiredCrossSection({ boat, level }: RequiredCrossSectionProps)
   const { formatExactLength } = useFormatter();
   const width = useLayout().screenWidth - 2 * GUTTER;
   const height = formatExactLength(level.levelM + boat.draughtM + boat.marginM, 'up');
-  const title = t('section.tideNeeded', { height });
-  const subtitle = t('section.forYourBoat');
+  const title = t('section.youNeed');
+  const subtitle = t('section.tideNeeded', { height });
   return (
     <CrossSectionFrame
       width={width}

@@ -13,7 +13,7 @@ import { useColors } from '@/ui/hooks/useColors';
 import type { BoatClearance } from '../../accessWindow';
 import type { GoverningLevel } from '../../harbour';
 import { computeWaitingLayout, CROSS_SECTION_HEIGHT } from '../../page/crossSectionLayout';
-import { DimensionStack, type Dimension } from './DimensionStack';
+import { DimensionStack, SURFACE_CLEARANCE, type Dimension } from './DimensionStack';
 import { LevelShape } from './LevelShape';
 
 interface WaitingSceneProps {
@@ -28,8 +28,6 @@ interface WaitingSceneProps {
 
 const SILL_WIDTH = 84;
 const BARRIER_WIDTH = 6;
-/** Room for two labels below the heading. */
-const MIN_LABEL_MAX_Y = 130;
 
 export function WaitingScene({
   width,
@@ -46,12 +44,16 @@ export function WaitingScene({
   const bowX = boatX + BOAT_EXTENT_M.bow * pointsPerMetre;
   const isAwash = waterlineY + 0.4 * pointsPerMetre < levelY;
   // The bow may overhang a level that is under water, but never a dry one.
-  const left = Math.min(isAwash ? dimensionX + 6 - SILL_WIDTH : bowX + 8, dimensionX - 6);
+  const left = Math.min(isAwash ? dimensionX + 2 - SILL_WIDTH : bowX + 8, dimensionX - 6);
   const dimensions: Dimension[] = [];
   if (shortfallM !== null) {
     dimensions.push({
       topY: requiredY,
       bottomY: waterlineY,
+      labelY: Math.min(
+        (requiredY + waterlineY) / 2,
+        Math.min(waterlineY, levelY) - SURFACE_CLEARANCE,
+      ),
       value: formatLength(shortfallM, 'up'),
       caption: t('section.short'),
       color: colors.closedText,
@@ -62,6 +64,7 @@ export function WaitingScene({
     dimensions.push({
       topY: waterlineY,
       bottomY: levelY,
+      labelY: Math.max((waterlineY + levelY) / 2, waterlineY + SURFACE_CLEARANCE),
       value: formatLength(depthM, 'down'),
       caption: t(`overLevel.${level.kind}`),
       color: colors.textPrimary,
@@ -107,7 +110,7 @@ export function WaitingScene({
       <DimensionStack
         x={dimensionX}
         width={width}
-        maxY={Math.max(levelY, MIN_LABEL_MAX_Y)}
+        maxY={CROSS_SECTION_HEIGHT}
         dimensions={dimensions}
       />
     </G>

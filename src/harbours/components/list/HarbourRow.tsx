@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  name: { flexGrow: 1, flexBasis: '42%' },
+  name: { flexGrow: 1, flexBasis: '42%', maxWidth: '100%' },
   text: { flexShrink: 1 },
   bar: { paddingTop: 6, paddingBottom: SPACING.xs },
 });

@@ -10,6 +10,7 @@ import { SwitchRow } from '@/ui/components/SwitchRow';
 
 import type { HarbourDay } from '../../page/harbourDay';
 import { DayStrip } from './DayStrip';
+import { SafetyNote } from './SafetyNote';
 import { WeekCard } from './WeekCard';
 import { WindowList, type RenderWindowAction } from './WindowList';
 
@@ -37,6 +38,7 @@ export function DayDetails({
   const { harbour, tide } = context;
   const hasWeekTimes = weekRows.some((row) => row.windows !== null);
   const hasAnyTimes = hasWeekTimes || harbour.calendar !== null;
+  const dependsOnDraught = harbour.governingLevel !== null || harbour.maxDraughtM !== undefined;
   return (
     <>
       {(tide !== null || hasAnyTimes) && (
@@ -46,7 +48,8 @@ export function DayDetails({
       {hasTimes && (
         <WindowList day={day} renderAction={choice === 'keel' ? renderWindowAction : null} />
       )}
-      {boardUpDraughtM !== null && hasAnyTimes && (
+      {hasTimes && <SafetyNote harbour={harbour} showsTimes />}
+      {boardUpDraughtM !== null && hasAnyTimes && dependsOnDraught && (
         <Section>
           <SwitchRow
             title={t('boardUp.title')}

@@ -6,12 +6,14 @@ import { useNowMs } from '@/time/hooks/useClock';
 import { AppText } from '@/ui/components/AppText';
 import { Icon } from '@/ui/components/Icon';
 import { PressTarget } from '@/ui/components/PressTarget';
+import { estimateTextWidth } from '@/ui/drawings/labelLayout';
 import { useColors } from '@/ui/hooks/useColors';
 import { useLayout } from '@/ui/hooks/useLayout';
 import { GUTTER, RADII, SPACING, TOUCH_TARGET } from '@/ui/theme/metrics';
+import { TEXT_VARIANTS } from '@/ui/theme/typography';
 
 import type { HarbourDay } from '../../page/harbourDay';
-import { AnswerHeading } from '../AnswerHeading';
+import { HarbourAnswerHeading } from '../HarbourAnswerHeading';
 import { HarbourCurve } from '../HarbourCurve';
 
 interface HarbourHeroProps {
@@ -29,9 +31,11 @@ export function HarbourHero({ day, cursorMs, onScrub, onReset }: HarbourHeroProp
   const nowMs = useNowMs();
   const backgroundColor = useColors().primary;
   const isCursorOnLeft = cursorMs < (day.period.startMs + day.period.endMs) / 2;
+  // A longer label would reach the cursor's capsule at noon.
+  const hasResetText = estimateTextWidth(t('now'), TEXT_VARIANTS.body.fontSize) < screenWidth / 8;
   return (
     <View style={styles.hero}>
-      <AnswerHeading answer={day.answer} />
+      <HarbourAnswerHeading answer={day.answer} />
       <View>
         <HarbourCurve
           context={day.context}
@@ -47,10 +51,12 @@ export function HarbourHero({ day, cursorMs, onScrub, onReset }: HarbourHeroProp
             style={[styles.reset, isCursorOnLeft ? styles.right : styles.left]}
           >
             <View style={[styles.resetPill, { backgroundColor }]}>
-              <Icon name="arrow-undo" size={13} color="onPrimary" />
-              <AppText weight="semibold" color="onPrimary" allowFontScaling={false}>
-                {t('now')}
-              </AppText>
+              <Icon name="arrow-undo" size={15} color="onPrimary" />
+              {hasResetText && (
+                <AppText weight="semibold" color="onPrimary" allowFontScaling={false}>
+                  {t('now')}
+                </AppText>
+              )}
             </View>
           </PressTarget>
         )}

@@ -8,6 +8,7 @@ import { ListRow } from '@/ui/components/ListRow';
 import { Section } from '@/ui/components/Section';
 
 import type { Harbour } from '../../harbour';
+import { listRuleLevels } from '../../rules/ruleTraits';
 
 interface HarbourLinksProps {
   readonly harbour: Harbour;
@@ -18,7 +19,8 @@ interface HarbourLinksProps {
 export function HarbourLinks({ harbour, date, showsTimes }: HarbourLinksProps): ReactElement {
   const { t } = useTranslation('harbours');
   const catalogue = useTideCatalogue();
-  const { id, referencePointId, governingLevel } = harbour;
+  const { id, referencePointId, governingLevel, rules } = harbour;
+  const dependsOnHeight = governingLevel !== null || rules.flatMap(listRuleLevels).length > 0;
   const point = referencePointId === null ? null : catalogue.getPoint(referencePointId);
   return (
     <Section title={t('links.title')}>
@@ -40,7 +42,7 @@ export function HarbourLinks({ harbour, date, showsTimes }: HarbourLinksProps): 
         title={t('links.chart')}
         onPress={() => router.dismissTo({ pathname: '/', params: { harbour: id } })}
       />
-      {showsTimes && governingLevel && (
+      {showsTimes && dependsOnHeight && (
         <ListRow
           icon="speedometer-outline"
           title={t('links.allowance')}

@@ -2,8 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDraughtM, type DraughtChoice } from '@/boat/boat';
-import { useBoat } from '@/boat/hooks/useBoat';
 import { useLocale } from '@/i18n/hooks/useLocale';
 import { ExpiryNotice } from '@/subscription/components/ExpiryNotice';
 import { AllowanceNotice } from '@/tides/components/AllowanceNotice';
@@ -19,25 +17,17 @@ interface HarbourNoticesProps {
   readonly date: LocalDate;
   /** Null while times are not shown. */
   readonly day: HarbourDay | null;
-  readonly choice: DraughtChoice;
 }
 
-const CLOCK_TIME_PATTERN = /\d[:h]\d\d/;
-
 /** What the skipper must know before relying on the answer. */
-export function HarbourNotices({ harbour, date, day, choice }: HarbourNoticesProps): ReactElement {
+export function HarbourNotices({ harbour, date, day }: HarbourNoticesProps): ReactElement {
   const { t } = useTranslation('harbours');
   const locale = useLocale();
-  const draught = locale.formatter.formatExactLength(getDraughtM(useBoat(), choice), 'up');
   const reason = getNoTimesReason(harbour, date);
-  const note = harbour.note?.[locale.language];
   return (
     <>
       {day?.neapingText && (
         <Notice icon="moon" title={t('notice.neaping')} message={day.neapingText} />
-      )}
-      {day && choice === 'board' && (
-        <Notice tone="info" icon="arrow-up-circle" title={t('notice.boardUp', { draught })} />
       )}
       {day && <AllowanceNotice period={day.period} hasSetupLink={false} />}
       <ExpiryNotice />
@@ -59,7 +49,6 @@ export function HarbourNotices({ harbour, date, day, choice }: HarbourNoticesPro
           }
         />
       )}
-      {note !== undefined && (day || !CLOCK_TIME_PATTERN.test(note)) && <Notice message={note} />}
     </>
   );
 }

@@ -25,6 +25,7 @@ import { DayDetails } from './DayDetails';
 import { HarbourFacts } from './HarbourFacts';
 import { HarbourHero } from './HarbourHero';
 import { HarbourNotices } from './HarbourNotices';
+import { SafetyNote } from './SafetyNote';
 import type { RenderWindowAction } from './WindowList';
 
 interface HarbourScreenProps {
@@ -63,6 +64,7 @@ export function HarbourScreen({ harbourId, ...pageProps }: HarbourScreenProps): 
 }
 
 function HarbourPage({ harbour, initialDate, renderWindowAction }: HarbourPageProps): ReactElement {
+  const { t } = useTranslation('harbours');
   const locale = useLocale();
   const boat = useBoat();
   const today = getLocalDate(useNowMs(), harbour.timeZone);
@@ -92,7 +94,13 @@ function HarbourPage({ harbour, initialDate, renderWindowAction }: HarbourPagePr
   return (
     <PageScreen
       title={harbour.name}
-      subtitle={describeHarbour(locale, harbour)}
+      subtitle={
+        choice === 'board'
+          ? t('boardUp.subtitle', {
+              draught: locale.formatter.formatExactLength(clearance.draughtM, 'up'),
+            })
+          : describeHarbour(locale, harbour)
+      }
       trailing={<FavouriteButton harbour={harbour} background="glass" />}
       hero={
         <GatedContent gated={gatedDay}>
@@ -107,7 +115,7 @@ function HarbourPage({ harbour, initialDate, renderWindowAction }: HarbourPagePr
         </GatedContent>
       }
     >
-      <HarbourNotices harbour={harbour} date={date} day={day} choice={choice} />
+      <HarbourNotices harbour={harbour} date={date} day={day} />
       {day?.hasTimes ? (
         <TideCrossSection context={day.context} timeMs={getCursorMs(day)} />
       ) : (
@@ -115,6 +123,7 @@ function HarbourPage({ harbour, initialDate, renderWindowAction }: HarbourPagePr
           <RequiredCrossSection boat={clearance} level={harbour.governingLevel} />
         )
       )}
+      {!day?.hasTimes && <SafetyNote harbour={harbour} showsTimes={day !== null} />}
       {day && (
         <DayDetails
           day={day}

@@ -25,7 +25,7 @@ export function WindowList({ day, renderAction }: WindowListProps): ReactElement
   const { context, windowRows, closureText, berthText, basisText } = day;
   const { harbour } = context;
   return (
-    <Section footer={basisText || undefined}>
+    <Section footer={basisText ?? undefined}>
       {closureText !== null && (
         <ListRow
           title={t('access:closedAllDay')}

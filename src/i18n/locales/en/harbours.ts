@@ -62,32 +62,16 @@ export const harbours = {
   },
   notice: {
     neaping: 'Risk of being neaped',
-    boardUp: 'Times for board up, {{draught}}',
     addFigures: 'Add the figures yourself',
     addFiguresDetail: 'Enter a level or opening times from your almanac or the harbour office.',
   },
-  section: {
-    at: 'At {{time}}',
-    tide: 'Tide {{height}}',
-    draught: 'draught',
-    underKeel: 'under keel',
-    margin: '{{margin}} margin',
-    short: 'short',
-    tideNeeded: '{{height}} of tide',
-    forYourBoat: 'for your boat',
-    spoken: {
-      rising: 'The tide is {{height}} and rising.',
-      falling: 'The tide is {{height}} and falling.',
-      clear: 'You have {{clearance}} under the keel.',
-      short: 'The water is {{shortfall}} short of your draught and margin.',
-      barred: 'There is enough water, but the harbour is closed.',
-    },
-  },
-  days: {
-    today: 'Today',
-    noAccess: 'No access for your boat',
+  boardUp: {
+    subtitle: 'Board up · {{draught}} draught',
+    title: 'Board up',
+    detail: 'Use your {{draught}} draught on this page',
   },
   windows: {
+    basis: 'Basis: {{basis}}',
     open: 'Open',
     ended: 'Ended',
     peakDepth: 'up to {{depth}} {{level}}',
@@ -101,9 +85,26 @@ export const harbours = {
     depthNotChecked: 'Depth not checked',
     depthNotCheckedDetail: 'These times take no account of your draught. Check your chart.',
   },
-  boardUp: {
-    title: 'Board up',
-    detail: 'Use your {{draught}} draught on this page',
+  section: {
+    at: 'At {{time}}',
+    tide: 'Tide {{height}}',
+    draught: 'draught',
+    underKeel: 'under keel',
+    margin: '{{margin}} margin',
+    short: 'short',
+    tideNeeded: '{{height}} of tide',
+    youNeed: 'You need',
+    spoken: {
+      rising: 'The tide is {{height}} and rising.',
+      falling: 'The tide is {{height}} and falling.',
+      clear: 'You have {{clearance}} under the keel.',
+      short: 'The water is {{shortfall}} short of your draught and margin.',
+      barred: 'There is enough water, but the harbour is closed.',
+    },
+  },
+  days: {
+    today: 'Today',
+    noAccess: 'No access for your boat',
   },
   week: {
     title: 'Next 7 days',

@@ -54,7 +54,7 @@ export const harbours: Translation<typeof english> = {
   answer: {
     timeLeft: 'Encore {{duration}}',
     timeToWait: '{{duration}} d’attente',
-    noTimes: 'Pas d’horaires',
+    noTimes: 'Sans horaires',
     windowCount: '{{number}} créneaux',
     depthNotChecked: 'profondeur non vérifiée',
     marginal: 'très juste',
@@ -66,33 +66,17 @@ export const harbours: Translation<typeof english> = {
   },
   notice: {
     neaping: 'Risque de rester bloqué en mortes-eaux',
-    boardUp: 'Horaires dérive haute, {{draught}}',
     addFigures: 'Ajoutez les données vous-même',
     addFiguresDetail:
       'Saisissez une cote ou des horaires tirés de votre almanach ou donnés par la capitainerie.',
   },
-  section: {
-    at: 'À {{time}}',
-    tide: 'Marée {{height}}',
-    draught: 'tirant d’eau',
-    underKeel: 'sous la quille',
-    margin: 'Pied de pilote {{margin}}',
-    short: 'manquant',
-    tideNeeded: '{{height}} de marée',
-    forYourBoat: 'pour passer',
-    spoken: {
-      rising: 'La marée est à {{height}} et monte.',
-      falling: 'La marée est à {{height}} et descend.',
-      clear: 'Vous avez {{clearance}} sous la quille.',
-      short: 'Il manque {{shortfall}} pour votre tirant d’eau et votre pied de pilote.',
-      barred: 'Il y a assez d’eau, mais le port est fermé.',
-    },
-  },
-  days: {
-    today: 'Auj.',
-    noAccess: 'Aucun accès pour votre bateau',
+  boardUp: {
+    subtitle: 'Dérive haute · {{draught}}',
+    title: 'Dérive haute',
+    detail: 'Tirant d’eau de {{draught}} sur cette page',
   },
   windows: {
+    basis: 'Base\u00a0: {{basis}}',
     open: 'Ouvert',
     ended: 'Terminé',
     peakDepth: 'jusqu’à {{depth}} {{level}}',
@@ -107,9 +91,26 @@ export const harbours: Translation<typeof english> = {
     depthNotCheckedDetail:
       'Ces horaires ne tiennent pas compte de votre tirant d’eau. Consultez votre carte.',
   },
-  boardUp: {
-    title: 'Dérive haute',
-    detail: 'Tirant d’eau de {{draught}} sur cette page',
+  section: {
+    at: 'À {{time}}',
+    tide: 'Marée {{height}}',
+    draught: 'tirant d’eau',
+    underKeel: 'sous la quille',
+    margin: 'Pied de pilote {{margin}}',
+    short: 'manquant',
+    tideNeeded: '{{height}} de marée',
+    youNeed: 'Il vous faut',
+    spoken: {
+      rising: 'La marée est à {{height}} et monte.',
+      falling: 'La marée est à {{height}} et descend.',
+      clear: 'Vous avez {{clearance}} sous la quille.',
+      short: 'Il manque {{shortfall}} pour votre tirant d’eau et votre pied de pilote.',
+      barred: 'Il y a assez d’eau, mais le port est fermé.',
+    },
+  },
+  days: {
+    today: 'Auj.',
+    noAccess: 'Aucun accès pour votre bateau',
   },
   week: {
     title: '7 prochains jours',

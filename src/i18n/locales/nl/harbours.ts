@@ -66,32 +66,16 @@ export const harbours: Translation<typeof english> = {
   },
   notice: {
     neaping: 'Kans om met doodtij vast te liggen',
-    boardUp: 'Tijden met zwaard op, {{draught}}',
     addFigures: 'Vul de gegevens zelf in',
     addFiguresDetail: 'Vul een hoogte of openingstijden in uit je almanak of van het havenkantoor.',
   },
-  section: {
-    at: 'Om {{time}}',
-    tide: 'Getij {{height}}',
-    draught: 'diepgang',
-    underKeel: 'onder de kiel',
-    margin: '{{margin}} marge',
-    short: 'tekort',
-    tideNeeded: '{{height}} getij',
-    forYourBoat: 'voor je boot',
-    spoken: {
-      rising: 'Het getij staat op {{height}} en stijgt.',
-      falling: 'Het getij staat op {{height}} en daalt.',
-      clear: 'Je hebt {{clearance}} onder de kiel.',
-      short: 'Er is {{shortfall}} te weinig water voor je diepgang en marge.',
-      barred: 'Er staat genoeg water, maar de haven is gesloten.',
-    },
-  },
-  days: {
-    today: 'Vand.',
-    noAccess: 'Geen toegang voor je boot',
+  boardUp: {
+    subtitle: 'Zwaard op · {{draught}}',
+    title: 'Zwaard op',
+    detail: 'Reken op deze pagina met {{draught}}',
   },
   windows: {
+    basis: 'Basis: {{basis}}',
     open: 'Open',
     ended: 'Voorbij',
     peakDepth: 'tot {{depth}} {{level}}',
@@ -105,9 +89,26 @@ export const harbours: Translation<typeof english> = {
     depthNotChecked: 'Diepte niet gecontroleerd',
     depthNotCheckedDetail: 'Deze tijden houden geen rekening met je diepgang. Raadpleeg je kaart.',
   },
-  boardUp: {
-    title: 'Zwaard op',
-    detail: 'Reken op deze pagina met {{draught}}',
+  section: {
+    at: 'Om {{time}}',
+    tide: 'Getij {{height}}',
+    draught: 'diepgang',
+    underKeel: 'onder de kiel',
+    margin: '{{margin}} marge',
+    short: 'tekort',
+    tideNeeded: '{{height}} getij',
+    youNeed: 'Je hebt nodig',
+    spoken: {
+      rising: 'Het getij staat op {{height}} en stijgt.',
+      falling: 'Het getij staat op {{height}} en daalt.',
+      clear: 'Je hebt {{clearance}} onder de kiel.',
+      short: 'Er is {{shortfall}} te weinig water voor je diepgang en marge.',
+      barred: 'Er staat genoeg water, maar de haven is gesloten.',
+    },
+  },
+  days: {
+    today: 'Vand.',
+    noAccess: 'Geen toegang voor je boot',
   },
   week: {
     title: 'Komende 7 dagen',

@@ -70,7 +70,7 @@ export function NightLayer({ geometry, nights }: NightLayerProps): ReactElement 
           topY={0}
           bottomY={FADE_HEIGHT}
         />
-        <Mask id={`${id}mask`} maskType="alpha" style={{ maskType: 'alpha' }}>
+        <Mask id={`${id}mask`} style={{ maskType: 'alpha' }}>
           <Rect width={width} height={height} fill={`url(#${id}fade)`} />
         </Mask>
       </Defs>

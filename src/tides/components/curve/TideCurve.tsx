@@ -25,7 +25,6 @@ interface StaticLayersProps {
   readonly layout: TideCurveLayout;
   readonly timeZone: string;
   readonly position: Position;
-  readonly access?: CurveAccess;
 }
 
 const DEFAULT_HEIGHT = 268;
@@ -62,16 +61,15 @@ export function TideCurve({
       onScrub={onScrub}
       accessibilityLabel={accessibilityLabel}
     >
-      <StaticLayers layout={layout} timeZone={timeZone} position={position} access={access} />
+      <StaticLayers layout={layout} timeZone={timeZone} position={position} />
     </CurveFrame>
   );
 }
 
 function StaticLayers({
-  layout: { geometry, extremes, labels, baseY },
+  layout: { geometry, extremes, access, labels, baseY },
   timeZone,
   position,
-  access,
 }: StaticLayersProps): ReactElement {
   const colors = useColors();
   const formatter = useFormatter();

@@ -25,7 +25,7 @@ export interface CurveLabel extends Box {
 
 export const LINE_SPACING = 2;
 const EDGE_INSET = 6;
-const LABEL_GAP = 6;
+const LABEL_GAP = 8;
 /** Distance kept from the outline, which clears the crossing dots and the cursor's dot. */
 const OUTLINE_CLEARANCE = 8;
 const SEARCH_STEP = 6;
@@ -97,7 +97,7 @@ export function placeWindowLabels(
   const entries = windows.flatMap((window) =>
     (window.isInstant ? [window.endMs] : [window.startMs, window.endMs])
       .filter((timeMs) => timeMs >= period.startMs && timeMs <= period.endMs)
-      .map((timeMs) => ({ timeMs, text: (window.isApproximate ? '~' : '') + formatTime(timeMs) })),
+      .map((timeMs) => ({ timeMs, text: (window.isApproximate ? '≈' : '') + formatTime(timeMs) })),
   );
   for (const size of [15, 13]) {
     const spans = entries.map(({ timeMs, text }) => ({

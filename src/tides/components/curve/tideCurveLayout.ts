@@ -1,7 +1,7 @@
 import type { Locale } from '@/i18n/locale';
 import { roundToMinute } from '@/time/durations';
 
-import { getReductionM } from '../../allowance';
+import { findReducedHeightRange, getReductionM } from '../../allowance';
 import { findTideExtremes, type TideExtreme } from '../../extremes';
 import { createCurveGeometry, type CurveGeometry } from './curveGeometry';
 import {
@@ -27,13 +27,14 @@ interface TideCurveLayoutOptions extends Pick<
 export interface TideCurveLayout {
   readonly geometry: CurveGeometry;
   readonly extremes: readonly TideExtreme[];
+  readonly access: CurveAccess | undefined;
   readonly labels: readonly CurveLabel[];
   /** The bottom of the window bars and of the cursor's line. */
   readonly baseY: number;
 }
 
 /** Room for the cursor's capsule and a two-line label above the highest level. */
-const PLOT_TOP = 66;
+const PLOT_TOP = 68;
 /** Distances from the bottom edge. */
 const PLOT_BOTTOM_INSET = 76;
 const LOW_LABEL_INSET = 71;
@@ -42,12 +43,15 @@ const WINDOW_LABEL_INSET = 46;
 const AXIS_INSET = 28;
 /** Distance from an extreme to its label, which clears the cursor's dot. */
 const EXTREME_LABEL_GAP = 9;
+/** The required height is drawn down to this far below the day's lowest level. */
+const MAX_SPARE_HEIGHT_M = 0.5;
 
 export function computeTideCurveLayout(
   options: TideCurveLayoutOptions,
   locale: Locale,
 ): TideCurveLayout {
-  const { width, height, period, model, allowance, access } = options;
+  const { width, height, period, model, allowance } = options;
+  const access = options.access && removeUnreachedHeight(options.access, options);
   const requiredHeightM = access?.requiredHeightM ?? null;
   const geometry = createCurveGeometry({
     width,
@@ -69,9 +73,21 @@ export function computeTideCurveLayout(
   return {
     geometry,
     extremes,
+    access,
     labels: removeCollidingLabels(labels),
     baseY: height - (access ? WINDOW_BAR_INSET : AXIS_INSET),
   };
+}
+
+/** A required height far below low water would flatten the curve, and limits nothing. */
+function removeUnreachedHeight(
+  access: CurveAccess,
+  { model, period, allowance }: TideCurveLayoutOptions,
+): CurveAccess {
+  const { minHeightM } = findReducedHeightRange(model, period, allowance);
+  const isUnreached =
+    access.requiredHeightM !== null && access.requiredHeightM < minHeightM - MAX_SPARE_HEIGHT_M;
+  return isUnreached ? { ...access, requiredHeightM: null } : access;
 }
 
 function placeExtremeLabel(
