@@ -39,3 +39,10 @@ export function createLocale(
   };
   return { language, i18n: instance, formatter };
 }
+
+/** For a screen that mixes zones: every time then names its own. */
+export function labelAllZones(locale: Locale): Locale {
+  const t = locale.i18n.getFixedT(null, 'common');
+  const formatter = { ...locale.formatter, ...createTimeFormatter(locale.language, null, t) };
+  return { ...locale, formatter };
+}

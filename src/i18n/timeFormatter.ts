@@ -54,9 +54,10 @@ export interface TimeFormatter {
   formatDuration(durationMs: number): string;
 }
 
+/** With a null `deviceTimeZone`, every time names its zone. */
 export function createTimeFormatter(
   language: Language,
-  deviceTimeZone: string,
+  deviceTimeZone: string | null,
   t: TFunction<'common'>,
 ): TimeFormatter {
   function formatWallTime(timeMs: number, timeZone: string): string {
@@ -69,6 +70,7 @@ export function createTimeFormatter(
 
   function needsZoneLabel(timeMs: number, timeZone: string): boolean {
     return (
+      deviceTimeZone === null ||
       getUtcOffsetMs(timeMs, timeZone) !== getUtcOffsetMs(timeMs, deviceTimeZone) ||
       isRepeatedWallTime(timeMs, timeZone)
     );

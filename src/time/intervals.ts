@@ -18,6 +18,10 @@ export function getDurationMs(interval: Interval): number {
   return interval.endMs - interval.startMs;
 }
 
+export function shiftInterval({ startMs, endMs }: Interval, offsetMs: number): Interval {
+  return { startMs: startMs + offsetMs, endMs: endMs + offsetMs };
+}
+
 /** Returns the union as sorted, disjoint intervals. Adjacent intervals are joined. */
 export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
   const sorted = intervals.filter(isNonEmpty).sort((a, b) => a.startMs - b.startMs);

@@ -50,7 +50,7 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: TOUCH_TARGET / 2 },
-  segment: { flexGrow: 1, minWidth: '25%', minHeight: TOUCH_TARGET, padding: 3 },
+  segment: { flexGrow: 1, minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, padding: 3 },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',

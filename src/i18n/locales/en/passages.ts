@@ -1,1 +1,80 @@
-export const passages = {};
+export const passages = {
+  leave: 'Leave {{times}}',
+  arrive: 'Arrive {{times}}',
+  anyTime: 'at any time',
+  later: '{{duration}} later',
+  swap: 'Swap the harbours',
+  changeDate: '{{date}}. Change the date',
+  streams: 'Tidal streams are not included. Allow for them in your speed.',
+  unit: { nm: 'NM', kn: 'kn' },
+  intro: {
+    title: 'Plan a passage',
+    harbours: 'Choose two harbours to see when you can leave one and still get into the other.',
+    distance: 'Enter the distance of your route, measured on your own chart.',
+  },
+  input: {
+    from: 'From',
+    to: 'To',
+    fromTitle: 'Leave from',
+    toTitle: 'Sail to',
+    distance: 'Distance',
+    speed: 'Speed',
+    choose: 'Choose',
+    enter: 'Enter',
+  },
+  pace: {
+    title: 'Distance and speed',
+    lowerBound: 'At least {{distance}}',
+    overGround: 'Over the ground',
+    footer:
+      'The least distance is the straight line, which may cross land or rocks. Measure your own route.',
+  },
+  map: {
+    between: 'Chart with a straight line from {{from}} to {{to}}. It is not a route.',
+    empty: 'Chart of the coast',
+  },
+  diagram: {
+    label: 'The windows at {{from}} and {{to}}, joined by a passage of {{duration}}',
+    leave: 'Leave',
+    arrive: 'Arrive',
+  },
+  light: {
+    overnight: 'Overnight',
+    daylight: 'Daylight',
+    mixed: 'Partly dark',
+    dark: 'After dark',
+    marginal: 'Marginal',
+  },
+  details: {
+    spare: 'Time to spare',
+    spareDetail: 'If you leave at the earliest',
+    missed: 'If you arrive too late',
+    nextEntry: 'Next entry {{time}}',
+    wait: 'Wait {{duration}}',
+    noFallback: 'No later window known',
+    leaving: 'Leaving',
+    arriving: 'Arriving',
+    forDaylight: 'For daylight at both ends, leave',
+  },
+  warning: {
+    neaped: 'You could be neaped at {{harbour}}',
+    lastExit: 'Last way out of {{harbour}}',
+    nextExit: 'Miss it and you cannot leave until {{date}}.',
+    marginal: 'Marginal window',
+    marginalDetail:
+      'The tide barely covers your draught and margin. A little less water closes it.',
+    depthNotChecked: 'No level is on record for {{harbours}}, so the depth was not checked there.',
+  },
+  none: {
+    title: 'No departure this day',
+    tryLater: 'The two windows do not line up. Try a later day, or another speed.',
+    nothingAhead:
+      'The two windows do not line up in the next {{dayCount}} days. Try another speed.',
+    noTimes: 'No times for {{harbour}}',
+    tooDeep: '{{harbour}} is closed to your boat',
+    openHarbour: 'See {{harbour}}',
+    waitTitle: 'Only with a wait',
+    wait: 'Leave at {{time}} and you would wait {{duration}} off {{harbour}}. Make sure that you can wait there safely afloat.',
+  },
+  list: { sameDay: 'Also this day', best: 'Best in the next {{dayCount}} days' },
+};

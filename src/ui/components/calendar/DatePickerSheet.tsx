@@ -12,6 +12,7 @@ import { MonthCalendar } from './MonthCalendar';
 interface DatePickerSheetProps {
   date: LocalDate;
   today: LocalDate;
+  minDate?: LocalDate;
   /** Days to underline in red, and what that means. `findDates` gets a date of the shown month. */
   marks?: { label: string; findDates(month: LocalDate): readonly LocalDate[] };
   onSelect(date: LocalDate): void;
@@ -22,6 +23,7 @@ interface DatePickerSheetProps {
 export function DatePickerSheet({
   date,
   today,
+  minDate,
   marks,
   onSelect,
   onClose,
@@ -41,6 +43,7 @@ export function DatePickerSheet({
         month={month}
         selectedDate={date}
         today={today}
+        minDate={minDate}
         onMonthChange={setMonth}
         onSelect={selectDate}
         renderDay={(day) => <DayCell {...day} isMarked={markedDates.includes(day.date)} />}

@@ -30,6 +30,8 @@ interface MonthCalendarProps {
   month: LocalDate;
   selectedDate: LocalDate;
   today: LocalDate;
+  /** Earlier dates cannot be chosen. */
+  minDate?: LocalDate;
   onMonthChange(month: LocalDate): void;
   onSelect(date: LocalDate): void;
   renderDay(day: CalendarDay): ReactNode;
@@ -44,6 +46,7 @@ export function MonthCalendar({
   month,
   selectedDate,
   today,
+  minDate,
   onMonthChange,
   onSelect,
   renderDay,
@@ -97,6 +100,7 @@ export function MonthCalendar({
                   .filter(Boolean)
                   .join(', ')}
                 aria-selected={date === selectedDate}
+                disabled={minDate !== undefined && date < minDate}
                 onPress={() => onSelect(date)}
                 style={styles.day}
               >
