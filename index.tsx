@@ -25,7 +25,8 @@ const services: Services = {
   dataHost: createHttpDataHost(Constants.expoConfig?.extra?.dataHostUrl),
   locationProvider: createDeviceLocationProvider(),
   notifier: createDeviceNotifier(),
-  widgetStore: createDeviceWidgetStore(),
+  // At module scope: on Android this also registers the widget's headless task.
+  widgetStore: createDeviceWidgetStore({ ...localServices, clock }),
 };
 
 function App(): ReactElement {

@@ -2,6 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useAlertTapNavigation } from '@/alerts/hooks/useAlertTapNavigation';
 import { ChartLayout } from '@/chart/components/ChartLayout';
 import { OnboardingScreen } from '@/onboarding/components/OnboardingScreen';
 import { useIsOnboarded } from '@/onboarding/hooks/useIsOnboarded';
@@ -17,18 +18,18 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
 }
 
 export default function RootLayout(): ReactElement {
-  const isOnboarded = useIsOnboarded();
   return (
     <GestureHandlerRootView>
-      <ToastHost>
-        {isOnboarded ? (
-          <ChartLayout>
-            <AppStack />
-          </ChartLayout>
-        ) : (
-          <OnboardingScreen />
-        )}
-      </ToastHost>
+      <ToastHost>{useIsOnboarded() ? <Navigator /> : <OnboardingScreen />}</ToastHost>
     </GestureHandlerRootView>
+  );
+}
+
+function Navigator(): ReactElement {
+  useAlertTapNavigation();
+  return (
+    <ChartLayout>
+      <AppStack />
+    </ChartLayout>
   );
 }
