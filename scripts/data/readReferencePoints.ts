@@ -4,7 +4,9 @@ import { z } from 'zod';
 
 import { referencePointSchema, type ReferencePointRecord } from '@/tides/referencePointSchema';
 
-export const REFERENCE_POINT_DIRECTORY = path.join(__dirname, '../../data/reference-points');
+import { PROJECT_DIRECTORY } from '../projectPaths';
+
+export const REFERENCE_POINT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'data/reference-points');
 
 /** Reads and validates every `<id>.json` in `directory`, in id order. */
 export function readReferencePoints(directory = REFERENCE_POINT_DIRECTORY): ReferencePointRecord[] {

@@ -55,7 +55,9 @@ export function computeTideDay(model: TideModel, point: ReferencePoint, date: Lo
     events,
     coefficients: highWaters.map(computeCoefficient),
     peak: { kind: peak.kind, date: getLocalDate(peakMs, point.tz) },
-    daylight: daylight ?? null,
+    daylight: daylight
+      ? { startMs: roundToMinute(daylight.startMs), endMs: roundToMinute(daylight.endMs) }
+      : null,
     moon: findMoonPhase(period),
   };
 }

@@ -5,13 +5,10 @@ export const allowance = {
     barometer: 'Barometer',
     gauge: 'Tide gauge',
   },
-  pressure: {
-    label: 'Air pressure',
-    hint: '1 cm less water for each hPa above {{pressure}}',
-  },
-  gauge: {
-    label: 'Below the prediction',
-    hint: 'Tide table height minus the gauge’s reading',
+  label: { barometer: 'Air pressure', gauge: 'Below the prediction' },
+  hint: {
+    barometer: '1 cm less water for each hPa above {{pressure}}.',
+    gauge: 'Tide table height minus the gauge’s reading.',
   },
   preview: {
     less: '{{height}} less water',

@@ -8,13 +8,10 @@ export const allowance: Translation<typeof english> = {
     barometer: 'Baromètre',
     gauge: 'Échelle de marée',
   },
-  pressure: {
-    label: 'Pression',
-    hint: '1 cm d’eau en moins par hPa au-dessus de {{pressure}}',
-  },
-  gauge: {
-    label: 'Sous la prédiction',
-    hint: 'Hauteur de l’annuaire moins la hauteur lue',
+  label: { barometer: 'Pression', gauge: 'Sous la prédiction' },
+  hint: {
+    barometer: '1 cm d’eau en moins par hPa au-dessus de {{pressure}}.',
+    gauge: 'Hauteur de l’annuaire moins la hauteur lue.',
   },
   preview: {
     less: '{{height}} d’eau en moins',

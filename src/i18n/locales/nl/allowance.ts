@@ -8,13 +8,10 @@ export const allowance: Translation<typeof english> = {
     barometer: 'Barometer',
     gauge: 'Peilschaal',
   },
-  pressure: {
-    label: 'Luchtdruk',
-    hint: '1 cm minder water per hPa boven {{pressure}}',
-  },
-  gauge: {
-    label: 'Onder de voorspelling',
-    hint: 'Hoogte uit de tafel min de afgelezen stand',
+  label: { barometer: 'Luchtdruk', gauge: 'Onder de voorspelling' },
+  hint: {
+    barometer: '1 cm minder water per hPa boven {{pressure}}.',
+    gauge: 'Hoogte uit de tafel min de afgelezen stand.',
   },
   preview: {
     less: '{{height}} minder water',

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useLocale } from '@/i18n/hooks/useLocale';
 import { AppText } from '@/ui/components/AppText';
 import { ListRow } from '@/ui/components/ListRow';
 import { Notice } from '@/ui/components/Notice';
 import { Section } from '@/ui/components/Section';
+import { SPACING } from '@/ui/theme/metrics';
 
 import type { ReferencePoint } from '../../referencePointSchema';
 import { describeAccuracy } from '../../tideText';
@@ -17,7 +19,7 @@ export function PointAccuracy({ point }: { point: ReferencePoint }): ReactElemen
   const { name, accuracy, caveats, method } = point;
   return (
     <>
-      <AppText variant="title" role="heading">
+      <AppText variant="title" role="heading" style={styles.name}>
         {name}
       </AppText>
       {accuracy?.kind !== 'independent' && (
@@ -36,3 +38,5 @@ export function PointAccuracy({ point }: { point: ReferencePoint }): ReactElemen
     </>
   );
 }
+
+const styles = StyleSheet.create({ name: { paddingHorizontal: SPACING.xs } });

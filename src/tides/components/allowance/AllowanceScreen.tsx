@@ -7,6 +7,7 @@ import { useLocale } from '@/i18n/hooks/useLocale';
 import { convertFromMetres } from '@/i18n/lengthUnits';
 import { Button } from '@/ui/components/Button';
 import { FormScreen } from '@/ui/components/FormScreen';
+import { Notice } from '@/ui/components/Notice';
 import { Section } from '@/ui/components/Section';
 import { SegmentedControl } from '@/ui/components/SegmentedControl';
 import { StepperField } from '@/ui/components/StepperField';
@@ -70,14 +71,13 @@ export function AllowanceScreen(): ReactElement {
         value={source.value}
         onChange={source.onChange}
       />
-      <Section footer={t('scope')}>
+      <Section footer={t(`hint.${source.value}`, { pressure: STANDARD_PRESSURE_HPA })}>
         {source.value === 'barometer' ? (
           <StepperField
             key="barometer"
             control={control}
             name="pressureHpa"
-            label={t('pressure.label')}
-            hint={t('pressure.hint', { pressure: STANDARD_PRESSURE_HPA })}
+            label={t('label.barometer')}
             range={{ ...PRESSURE_RANGE, step: 1, start: STANDARD_PRESSURE_HPA }}
             unit={PRESSURE_RANGE.unit}
           />
@@ -86,8 +86,7 @@ export function AllowanceScreen(): ReactElement {
             key="gauge"
             control={control}
             name="belowPredictionM"
-            label={t('gauge.label')}
-            hint={t('gauge.hint')}
+            label={t('label.gauge')}
             range={{
               min: 0,
               max: convertFromMetres(GAUGE_DIFFERENCE_RANGE.maxM, lengthUnit),
@@ -98,6 +97,7 @@ export function AllowanceScreen(): ReactElement {
           />
         )}
       </Section>
+      <Notice tone="info" icon="information-circle" message={t('scope')} />
     </FormScreen>
   );
 }

@@ -113,5 +113,10 @@ export function TideTablePage({
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.md },
+  controls: {
+    gap: SPACING.md,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
 });
