@@ -4,7 +4,7 @@ import { useLocale } from '@/i18n/hooks/useLocale';
 import { useNowMs } from '@/time/hooks/useClock';
 import { ListRow } from '@/ui/components/ListRow';
 
-import { describeMoment } from '../text/momentText';
+import { describeMomentHeading } from '../text/momentText';
 import { DateTimeSheet } from './DateTimeSheet';
 import { RowError } from './RowError';
 
@@ -33,7 +33,7 @@ export function MomentRow({
       <ListRow
         isProminent
         title={label}
-        value={describeMoment(locale, timeMs, { timeZone, nowMs })}
+        value={describeMomentHeading(locale, timeMs, { timeZone, nowMs })}
         valueColor="primary"
         onPress={() => setIsPickerOpen(true)}
       />

@@ -29,7 +29,7 @@ export function useRowText(anchorage: Anchorage): RowText {
     const site = createKeelSite(anchorage, context);
     if (!site) return null;
     const summary = summarizeKeel(site, nowMs);
-    const { status, clearanceM } = summary;
+    const { status, clearanceM, nextChangeMs } = summary;
     const hasClearance = status === 'afloat';
     return {
       detail: describeNextChange(locale, summary, { timeZone: site.timeZone, nowMs }),
@@ -37,7 +37,7 @@ export function useRowText(anchorage: Anchorage): RowText {
         ? locale.formatter.formatLength(clearanceM, 'down')
         : t(`state.${status}`),
       hasClearance,
-      tone: hasClearance && clearanceM >= site.marginM ? 'open' : 'warning',
+      tone: nextChangeMs === null && clearanceM > site.marginM ? 'open' : 'warning',
     };
   });
   if (gated.status === 'ready') return gated.value;

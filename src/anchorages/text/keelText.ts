@@ -18,32 +18,47 @@ export function describeKeelState(
   context: TimeContext,
 ): KeelAnswer {
   const t = locale.i18n.getFixedT(null, 'anchorages');
+  return {
+    ...(state.status === 'afloat' ? describeAfloat : describeAground)(locale, state, context),
+    trend: t(state.isRising ? 'state.rising' : 'state.falling'),
+    isWarning: state.belowMargin !== null,
+  };
+}
+
+function describeAfloat(
+  locale: Locale,
+  { clearanceM, grounding, timeMs }: KeelState,
+  context: TimeContext,
+): Pick<KeelAnswer, 'headline' | 'outlook'> {
+  const t = locale.i18n.getFixedT(null, 'anchorages');
   const { formatDuration, formatLength } = locale.formatter;
-  const { status, grounding, timeMs } = state;
-  const trend = t(state.isRising ? 'state.rising' : 'state.falling');
+  const headline = t('state.underKeel', { clearance: formatLength(clearanceM, 'down') });
+  const touchMs = grounding?.touchMs ?? null;
+  if (touchMs === null) return { headline, outlook: t('state.afloat') };
+  // A countdown from any other time than now would be misread.
+  const outlook =
+    timeMs === context.nowMs
+      ? t('state.touchesIn', { duration: formatDuration(touchMs - timeMs) })
+      : t('state.touches', { when: describeEventTime(locale, touchMs, context) });
+  return { headline, outlook };
+}
 
-  if (status === 'afloat') {
-    const touchMs = grounding?.touchMs ?? null;
-    return {
-      headline: t('state.underKeel', { clearance: formatLength(state.clearanceM, 'down') }),
-      outlook:
-        touchMs === null
-          ? t('state.afloat')
-          : t('state.touchesIn', { duration: formatDuration(touchMs - timeMs) }),
-      trend,
-      isWarning: state.belowMargin !== null,
-    };
-  }
-
+function describeAground(
+  locale: Locale,
+  { grounding, timeMs }: KeelState,
+  context: TimeContext,
+): Pick<KeelAnswer, 'headline' | 'outlook'> {
+  const t = locale.i18n.getFixedT(null, 'anchorages');
   const refloatMs = grounding?.refloatMs ?? null;
-  const [headline, outlook] =
-    refloatMs === null
-      ? [t('state.neverRefloats'), t('state.agroundPastYear')]
-      : [
-          t('state.refloats', { when: describeEventTime(locale, refloatMs, context) }),
-          t('state.agroundFor', { duration: formatDuration(refloatMs - timeMs) }),
-        ];
-  return { headline, outlook, trend, isWarning: true };
+  if (refloatMs === null) {
+    return { headline: t('state.neverRefloats'), outlook: t('state.agroundPastYear') };
+  }
+  return {
+    headline: t('state.refloats', { when: describeEventTime(locale, refloatMs, context) }),
+    outlook: t('state.agroundFor', {
+      duration: locale.formatter.formatDuration(refloatMs - timeMs),
+    }),
+  };
 }
 
 /** The second line of a list row. */

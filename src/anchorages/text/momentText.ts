@@ -31,3 +31,13 @@ export function describeMoment(locale: Locale, timeMs: number, context: TimeCont
     time,
   });
 }
+
+/** As `describeMoment`, with an initial capital. */
+export function describeMomentHeading(
+  locale: Locale,
+  timeMs: number,
+  context: TimeContext,
+): string {
+  const text = describeMoment(locale, timeMs, context);
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,7 +1,5 @@
 import { BOAT_EXTENT_M, SECTION_POINTS_PER_METRE } from '@/ui/drawings/boatShape';
 
-import type { KeelState } from '../../keelForecast';
-
 /** All values are points. */
 export interface SectionLayout {
   readonly width: number;
@@ -19,7 +17,7 @@ export const SECTION_HEIGHT = 240;
 export const SEABED_Y = 200;
 
 /** Deeper water is not drawn to scale, so that the boat stays in view. */
-const MIN_WATERLINE_Y = 76;
+const MIN_SURFACE_Y = 76;
 const MAX_DRAUGHT_HEIGHT = 68;
 const BOW_MARGIN_SHARE = 0.14;
 /** The room to the right of the stern for a dimension line and its labels. */
@@ -29,7 +27,7 @@ const DIMENSION_GAP = 16;
 export function computeSectionLayout(
   width: number,
   draughtM: number,
-  { status, clearanceM, depthM }: KeelState,
+  depthM: number,
 ): SectionLayout {
   const bowX = BOW_MARGIN_SHARE * width;
   const maxBoatLength = width - bowX - DIMENSIONS_WIDTH;
@@ -39,8 +37,8 @@ export function computeSectionLayout(
     MAX_DRAUGHT_HEIGHT / draughtM,
   );
   const draughtHeight = draughtM * pointsPerMetre;
-  const clearanceHeight = status === 'afloat' ? clearanceM * pointsPerMetre : 0;
-  const waterlineY = Math.max(SEABED_Y - clearanceHeight - draughtHeight, MIN_WATERLINE_Y);
+  const surfaceY = Math.max(SEABED_Y - depthM * pointsPerMetre, MIN_SURFACE_Y);
+  const waterlineY = Math.min(surfaceY, SEABED_Y - draughtHeight);
   const boatX = bowX + maxBoatLength / 2;
   const sternX = boatX + BOAT_EXTENT_M.stern * pointsPerMetre;
   return {
@@ -49,7 +47,7 @@ export function computeSectionLayout(
     boatX,
     waterlineY,
     keelY: waterlineY + draughtHeight,
-    surfaceY: status === 'afloat' ? waterlineY : SEABED_Y - depthM * pointsPerMetre,
+    surfaceY,
     sternX,
     dimensionX: sternX + DIMENSION_GAP,
   };

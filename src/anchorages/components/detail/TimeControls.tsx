@@ -11,7 +11,7 @@ import { PressTarget } from '@/ui/components/PressTarget';
 import { useColors } from '@/ui/hooks/useColors';
 import { GUTTER, RADII, SPACING, TOUCH_TARGET } from '@/ui/theme/metrics';
 
-import { describeMoment } from '../../text/momentText';
+import { describeMomentHeading } from '../../text/momentText';
 import { DateTimeSheet } from '../DateTimeSheet';
 
 interface TimeControlsProps {
@@ -28,7 +28,7 @@ export function TimeControls({ timeMs, timeZone, onSelect }: TimeControlsProps):
   const colors = useColors();
   const nowMs = useNowMs();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const moment = describeMoment(locale, timeMs, { timeZone, nowMs });
+  const moment = describeMomentHeading(locale, timeMs, { timeZone, nowMs });
   return (
     <View style={styles.controls}>
       {timeMs !== nowMs && (
@@ -43,7 +43,7 @@ export function TimeControls({ timeMs, timeZone, onSelect }: TimeControlsProps):
             maxFontSizeMultiplier={1.3}
             style={styles.text}
           >
-            {moment.charAt(0).toUpperCase() + moment.slice(1)}
+            {moment}
           </AppText>
           <Icon name="close" size={18} color="background" />
         </PressTarget>

@@ -22,11 +22,12 @@ import { StatusView } from '@/ui/components/StatusView';
 import { useColors } from '@/ui/hooks/useColors';
 import { GUTTER, RADII, SPACING } from '@/ui/theme/metrics';
 
+import { createAnchorageIndex, searchAnchorages } from '../../anchorageSearch';
 import { useAnchorages } from '../../hooks/useAnchorages';
 import { useAnchorageStore } from '../../hooks/useAnchorageStore';
-import { createAnchorageIndex, searchAnchorages } from '../../anchorageSearch';
 import { openEditor } from '../navigation';
 import { AnchorageRow } from './AnchorageRow';
+import { EmptyListCard } from './EmptyListCard';
 
 /** A shorter list fits on one screen. */
 const MIN_SEARCHABLE_COUNT = 8;
@@ -45,13 +46,8 @@ export function AnchorageListScreen(): ReactElement {
     >
       {isEmpty ? (
         <ScrollBody>
+          <EmptyListCard />
           <CalculatorLink />
-          <StatusView
-            icon="boat"
-            title={t('list.emptyTitle')}
-            message={t('list.emptyMessage')}
-            action={{ label: t('list.add'), icon: 'add', onPress: openEditor }}
-          />
         </ScrollBody>
       ) : (
         <AnchorageList />

@@ -46,7 +46,7 @@ export function AnchorageRow({ anchorage }: { anchorage: Anchorage }): ReactElem
               {figure}
             </AppText>
             {hasClearance && (
-              <AppText variant="caption" color="textSecondary" align={align}>
+              <AppText color="textSecondary" align={align}>
                 {t('section.underKeel')}
               </AppText>
             )}

@@ -7,7 +7,7 @@ export const anchorages = {
     emptyTitle: 'No anchorages yet',
     emptyMessage:
       'Save a sounding, and Halftide tells you when you touch the bottom there on any tide.',
-    calculatorHint: 'Water under the keel, with nothing saved',
+    calculatorHint: 'Try a depth without saving it',
   },
   moment: {
     atTime: 'at {{time}}',
@@ -171,7 +171,7 @@ export const anchorages = {
   calculator: {
     title: 'Quick calculation',
     incomplete: 'Water under the keel',
-    incompleteHint: 'Choose a reference point and enter the depth.',
+    incompleteHint: 'Choose a point and enter a depth',
     when: 'When',
     save: 'Save as an anchorage',
   },

@@ -10,7 +10,7 @@ export const anchorages: Translation<typeof english> = {
     emptyTitle: 'Pas encore de mouillage',
     emptyMessage:
       'Enregistrez une sonde, et Halftide vous dit quand vous y touchez le fond, à chaque marée.',
-    calculatorHint: 'L’eau sous la quille, sans rien enregistrer',
+    calculatorHint: 'Une sonde, sans l’enregistrer',
   },
   moment: {
     atTime: 'à {{time}}',
@@ -178,7 +178,7 @@ export const anchorages: Translation<typeof english> = {
   calculator: {
     title: 'Calcul rapide',
     incomplete: 'Eau sous la quille',
-    incompleteHint: 'Choisissez un point de référence et saisissez la profondeur.',
+    incompleteHint: 'Choisissez un point et une sonde',
     when: 'Quand',
     save: 'Enregistrer comme mouillage',
   },

@@ -9,7 +9,7 @@ export const anchorages: Translation<typeof english> = {
     noMatch: 'Geen ankerplaats met die naam',
     emptyTitle: 'Nog geen ankerplaatsen',
     emptyMessage: 'Bewaar een loding, en Halftide zegt bij elk tij wanneer je daar de bodem raakt.',
-    calculatorHint: 'Water onder de kiel, zonder iets te bewaren',
+    calculatorHint: 'Een diepte, zonder te bewaren',
   },
   moment: {
     atTime: 'om {{time}}',
@@ -174,7 +174,7 @@ export const anchorages: Translation<typeof english> = {
   calculator: {
     title: 'Snelle berekening',
     incomplete: 'Water onder de kiel',
-    incompleteHint: 'Kies een referentiepunt en vul de diepte in.',
+    incompleteHint: 'Kies een punt en vul een diepte in',
     when: 'Wanneer',
     save: 'Bewaar als ankerplaats',
   },
