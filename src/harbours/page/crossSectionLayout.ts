@@ -27,8 +27,9 @@ const WAITING_TOP_Y = 72;
 const WAITING_WATERLINE_Y = 100;
 const WAITING_LEVEL_Y = CROSS_SECTION_HEIGHT - 32;
 const WAITING_KEEL_Y = CROSS_SECTION_HEIGHT - 18;
-/** The view zooms out to this scale. Larger depths are then drawn shorter than they are. */
-const MIN_POINTS_PER_METRE = 18;
+/** The view zooms out for this much more than the boat needs. Beyond, depths are not to scale. */
+const MAX_PASSING_EXCESS_M = 3.5;
+const MAX_WAITING_EXCESS_M = 1.5;
 
 /** The boat over the sill. `depthM` is at least the draught plus the margin. */
 export function computePassingLayout(
@@ -37,7 +38,10 @@ export function computePassingLayout(
   depthM: number,
 ): CrossSectionLayout {
   const span = PASSING_LEVEL_Y - DIMENSION_TOP_Y;
-  const pointsPerMetre = chooseScale(width, span, depthM, draughtM + marginM);
+  const pointsPerMetre = Math.min(
+    getMaxScale(width),
+    span / Math.min(depthM, draughtM + marginM + MAX_PASSING_EXCESS_M),
+  );
   const dimensionX = width - LABEL_COLUMN_WIDTH;
   return {
     pointsPerMetre,
@@ -60,11 +64,15 @@ export function computeWaitingLayout(
   const span = WAITING_KEEL_Y - WAITING_TOP_Y;
   const maxDepth = WAITING_LEVEL_Y - WAITING_WATERLINE_Y;
   const pointsPerMetre = Math.min(
-    chooseScale(width, span, shortfallM + draughtM, requiredM + draughtM),
-    chooseScale(width, maxDepth, Math.max(depthM, requiredM), requiredM),
+    getMaxScale(width),
+    span / (draughtM + clamp(shortfallM, requiredM, requiredM + MAX_WAITING_EXCESS_M)),
+    maxDepth / clamp(depthM, requiredM, requiredM + MAX_WAITING_EXCESS_M),
   );
-  const shortfall = Math.min(shortfallM * pointsPerMetre, span - draughtM * pointsPerMetre);
-  const waterlineY = Math.max(WAITING_TOP_Y + shortfall, WAITING_WATERLINE_Y);
+  // The level stays as low as the highest water, which leaves room for the label above it.
+  const topY = Math.max(WAITING_TOP_Y, WAITING_WATERLINE_Y - requiredM * pointsPerMetre);
+  const maxShortfall = WAITING_KEEL_Y - draughtM * pointsPerMetre - topY;
+  const shortfall = Math.min(shortfallM * pointsPerMetre, maxShortfall);
+  const waterlineY = Math.max(topY + shortfall, WAITING_WATERLINE_Y);
   const requiredY = waterlineY - shortfall;
   return {
     pointsPerMetre,
@@ -76,12 +84,11 @@ export function computeWaitingLayout(
   };
 }
 
-/** Fits `contentM` into `span` where the minimum scale allows, and `essentialM` always. */
-function chooseScale(width: number, span: number, contentM: number, essentialM: number): number {
+/** The standard scale, or less where the boat would reach the labels. */
+function getMaxScale(width: number): number {
   const boatLengthM = BOAT_EXTENT_M.stern + BOAT_EXTENT_M.bow;
   return Math.min(
-    clamp(span / contentM, MIN_POINTS_PER_METRE, SECTION_POINTS_PER_METRE),
-    span / essentialM,
+    SECTION_POINTS_PER_METRE,
     (width - LABEL_COLUMN_WIDTH - 3 * BOAT_INSET) / boatLengthM,
   );
 }

@@ -4,11 +4,11 @@ import { getDayInterval, getLocalDate } from '@/time/zones';
 import type { LocalDate } from '@/time/localDate';
 
 import { FULL_SEARCH_DAY_COUNT } from '../accessCalculator';
-import { describeReason, describeState, describeWindow } from '../accessText';
+import { capitalize, describeReason, describeState, describeWindow } from '../accessText';
 import type { AccessState } from '../accessWindow';
 import { getNoTimesReason } from '../harbour';
 import type { HarbourContext } from './harbourContext';
-import { capitalize, joinPhrases } from './harbourText';
+import { joinPhrases } from './harbourText';
 
 export interface HarbourAnswer {
   readonly status: AccessState['status'];

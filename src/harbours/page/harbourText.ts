@@ -10,10 +10,6 @@ const PHONE_PATTERNS = [
   /^(\+32)(\d{2,3})(\d\d)(\d\d)(\d\d)$/,
 ];
 
-export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 export function joinPhrases(phrases: readonly (string | null | undefined | false)[]): string {
   return phrases.filter(Boolean).join(' · ');
 }

@@ -2,10 +2,10 @@ import { findReducedHeightRange } from '@/tides/allowance';
 import { MS_PER_DAY } from '@/time/durations';
 import { containsTime, getDurationMs, hasOverlap, type Interval } from '@/time/intervals';
 
-import { describeWindow } from '../accessText';
+import { capitalize, describeWindow } from '../accessText';
 import type { AccessWindow } from '../accessWindow';
 import type { HarbourContext } from './harbourContext';
-import { capitalize, joinPhrases } from './harbourText';
+import { joinPhrases } from './harbourText';
 
 export interface WindowRow {
   readonly window: AccessWindow;

@@ -26,7 +26,7 @@ const COURSE_HEIGHT = 15;
 const BLOCK_WIDTH = 30;
 /** Horizontal points per vertical point of the sides. */
 const SILL_SLOPE = 0.2;
-const BANK_SLOPE = 0.7;
+const BANK_SLOPE = 0.5;
 
 /** The sill as masonry, or any other level as a bank of sand, with its name and height. */
 export function LevelShape({ level, width, left, right, topY }: LevelShapeProps): ReactElement {
@@ -58,13 +58,13 @@ export function LevelShape({ level, width, left, right, topY }: LevelShapeProps)
         <Path d={`${bankOutline}V${BOTTOM_Y}Z`} fill={colors.seabedFill} />
       )}
       <SvgLabel
-        x={(left + right) / 2}
+        x={(left + right) / 2 - (isSill ? 0 : 8)}
         y={isSill ? topY + 21 : BOTTOM_Y - 11}
         text={t(`level.${level.kind}`, { height })}
         size={15}
         color={isSill ? colors.onWater : colors.textPrimary}
         anchor="middle"
-        maxWidth={isSill ? right - left + 4 : right - left - 20}
+        maxWidth={isSill ? right - left + 4 : right - left - 4}
       />
     </G>
   );

@@ -25,6 +25,9 @@ interface PassingSceneProps {
 }
 
 const MARGIN_LABEL_HEIGHT = 20;
+/** In less water than these, one label or both go above the surface. */
+const TWO_LABEL_HEIGHT = 78;
+const ONE_LABEL_HEIGHT = 33;
 
 export function PassingScene({ width, boat, level, depthM }: PassingSceneProps): ReactElement {
   const { t } = useTranslation('harbours');
@@ -39,43 +42,41 @@ export function PassingScene({ width, boat, level, depthM }: PassingSceneProps):
   const keelY = waterlineY + draughtM * pointsPerMetre;
   const marginY = levelY - marginM * pointsPerMetre;
   const left = 0.27 * dimensionX;
-  const createDimension = (
-    topY: number,
-    bottomY: number,
-    value: string,
-    caption: string,
-  ): Dimension => ({
-    topY,
-    bottomY,
-    labelY: Math.max((topY + bottomY) / 2, waterlineY + SURFACE_CLEARANCE),
-    value,
-    caption,
+  const depth = levelY - waterlineY;
+  const draughtLabelY =
+    depth < TWO_LABEL_HEIGHT
+      ? waterlineY - SURFACE_CLEARANCE
+      : Math.max((waterlineY + keelY) / 2, waterlineY + SURFACE_CLEARANCE);
+  const draughtDimension: Dimension = {
+    topY: waterlineY,
+    bottomY: keelY,
+    labelY: draughtLabelY,
+    value: formatExactLength(draughtM, 'up'),
+    caption: t('section.draught'),
     color: colors.textPrimary,
-    isEmphasised: bottomY === levelY,
-  });
-  const dimensions =
+    isEmphasised: false,
+  };
+  const mainDimension = { bottomY: levelY, color: colors.textPrimary, isEmphasised: true };
+  const dimensions: Dimension[] =
     depthM === null
       ? [
-          createDimension(
-            waterlineY,
-            levelY,
-            formatExactLength(draughtM + marginM, 'up'),
-            t(`overLevel.${level.kind}`),
-          ),
+          {
+            ...mainDimension,
+            topY: waterlineY,
+            labelY: (waterlineY + levelY) / 2,
+            value: formatExactLength(draughtM + marginM, 'up'),
+            caption: t(`overLevel.${level.kind}`),
+          },
         ]
       : [
-          createDimension(
-            waterlineY,
-            keelY,
-            formatExactLength(draughtM, 'up'),
-            t('section.draught'),
-          ),
-          createDimension(
-            keelY,
-            levelY,
-            formatLength(depthM - draughtM, 'down'),
-            t('section.underKeel'),
-          ),
+          draughtDimension,
+          {
+            ...mainDimension,
+            topY: keelY,
+            labelY: Math.max((keelY + levelY) / 2, draughtLabelY + TWO_LABEL_HEIGHT / 2),
+            value: formatLength(depthM - draughtM, 'down'),
+            caption: t('section.underKeel'),
+          },
         ];
   return (
     <G>
@@ -114,7 +115,12 @@ export function PassingScene({ width, boat, level, depthM }: PassingSceneProps):
         sail="stowed"
         mastHeightM={waterlineY / pointsPerMetre + 0.4}
       />
-      <DimensionStack x={dimensionX} width={width} maxY={levelY} dimensions={dimensions} />
+      <DimensionStack
+        x={dimensionX}
+        width={width}
+        maxY={depth < ONE_LABEL_HEIGHT ? waterlineY : levelY}
+        dimensions={dimensions}
+      />
     </G>
   );
 }

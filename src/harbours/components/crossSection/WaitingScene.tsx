@@ -4,7 +4,6 @@ import { G, Rect } from 'react-native-svg';
 
 import { useFormatter } from '@/i18n/hooks/useLocale';
 import { BoatDrawing } from '@/ui/drawings/BoatDrawing';
-import { BOAT_EXTENT_M } from '@/ui/drawings/boatShape';
 import { DashedLine } from '@/ui/drawings/DashedLine';
 import { StatusPinShape } from '@/ui/drawings/StatusPin';
 import { WaterBody } from '@/ui/drawings/WaterBody';
@@ -26,7 +25,11 @@ interface WaitingSceneProps {
   readonly shortfallM: number | null;
 }
 
-const SILL_WIDTH = 84;
+const SILL_WIDTH = 82;
+const DRY_LEVEL_OFFSET = 26;
+/** The depth of the hull, and the distance ahead of the keel that stays clear of the slope. */
+const MIN_OVERHANG_DEPTH_M = 0.45;
+const KEEL_CLEARANCE_M = 1.9;
 const BARRIER_WIDTH = 6;
 
 export function WaitingScene({
@@ -41,10 +44,13 @@ export function WaitingScene({
   const colors = useColors();
   const layout = computeWaitingLayout(width, boat, depthM);
   const { pointsPerMetre, boatX, waterlineY, levelY, requiredY, dimensionX } = layout;
-  const bowX = boatX + BOAT_EXTENT_M.bow * pointsPerMetre;
-  const isAwash = waterlineY + 0.4 * pointsPerMetre < levelY;
-  // The bow may overhang a level that is under water, but never a dry one.
-  const left = Math.min(isAwash ? dimensionX + 2 - SILL_WIDTH : bowX + 8, dimensionX - 6);
+  // The bow overhangs a level that is well covered. Otherwise the level lies beyond the dimension.
+  const isCovered = depthM >= MIN_OVERHANG_DEPTH_M || shortfallM === null;
+  const keelClearX = boatX + KEEL_CLEARANCE_M * pointsPerMetre;
+  const left = isCovered
+    ? Math.max(dimensionX - SILL_WIDTH, keelClearX)
+    : dimensionX + DRY_LEVEL_OFFSET;
+  const sillRight = isCovered ? dimensionX + 2 : width - 10;
   const dimensions: Dimension[] = [];
   if (shortfallM !== null) {
     dimensions.push({
@@ -60,7 +66,7 @@ export function WaitingScene({
       isEmphasised: true,
     });
   }
-  if (depthM > 0) {
+  if (isCovered) {
     dimensions.push({
       topY: waterlineY,
       bottomY: levelY,
@@ -78,7 +84,7 @@ export function WaitingScene({
         level={level}
         width={width}
         left={left}
-        right={level.kind === 'sill' ? left + SILL_WIDTH : width}
+        right={level.kind === 'sill' ? sillRight : width}
         topY={levelY}
       />
       {shortfallM === null ? (

@@ -11,6 +11,7 @@ import { Notice } from '@/ui/components/Notice';
 import { describeReason } from '../../accessText';
 import { getNoTimesReason, type Harbour } from '../../harbour';
 import type { HarbourDay } from '../../page/harbourDay';
+import { OwnFiguresNotice } from '../figures/OwnFiguresNotice';
 
 interface HarbourNoticesProps {
   readonly harbour: Harbour;
@@ -31,6 +32,7 @@ export function HarbourNotices({ harbour, date, day }: HarbourNoticesProps): Rea
       )}
       {day && <AllowanceNotice period={day.period} hasSetupLink={false} />}
       <ExpiryNotice />
+      <OwnFiguresNotice harbour={harbour} />
       {reason && !day && (
         <Notice
           tone="neutral"

@@ -39,6 +39,9 @@ interface HarbourPageProps extends Omit<HarbourScreenProps, 'harbourId'> {
   readonly harbour: Harbour;
 }
 
+/** A longer name would wrap in the header. */
+const MAX_TITLE_LENGTH = 24;
+
 export function HarbourScreen({ harbourId, ...pageProps }: HarbourScreenProps): ReactElement {
   const { t } = useTranslation('harbours');
   const harbour = useHarbour(harbourId);
@@ -93,7 +96,7 @@ function HarbourPage({ harbour, initialDate, renderWindowAction }: HarbourPagePr
 
   return (
     <PageScreen
-      title={harbour.name}
+      title={harbour.name.length > MAX_TITLE_LENGTH ? harbour.shortName : harbour.name}
       subtitle={
         choice === 'board'
           ? t('boardUp.subtitle', {

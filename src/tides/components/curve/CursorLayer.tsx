@@ -18,6 +18,7 @@ interface CursorLayerProps {
 
 const CAPSULE_TOP = 2;
 const LABEL_CLEARANCE = 1;
+const MIN_SEGMENT_LENGTH = 8;
 
 /** A separate Svg, so that a scrub step leaves the static layers untouched. */
 export function CursorLayer({ geometry, cursor, labels, baseY }: CursorLayerProps): ReactElement {
@@ -56,6 +57,9 @@ export function CursorLayer({ geometry, cursor, labels, baseY }: CursorLayerProp
 function buildLinePath(x: number, topY: number, bottomY: number, gaps: readonly Box[]): string {
   const interruptions = gaps
     .filter((gap) => gap.bottom > topY && gap.top < bottomY)
-    .map((gap) => `V${Math.max(gap.top, topY)}M${x} ${Math.min(gap.bottom + 2, bottomY)}`);
+    .map((gap) => {
+      const resumeY = gap.bottom + MIN_SEGMENT_LENGTH < bottomY ? gap.bottom + 2 : bottomY;
+      return `V${Math.max(gap.top, topY)}M${x} ${resumeY}`;
+    });
   return `M${x} ${topY}${interruptions.join('')}V${bottomY}`;
 }

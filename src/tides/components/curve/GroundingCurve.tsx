@@ -23,6 +23,7 @@ interface GroundingCurveProps extends CurveProps {
   readonly floatHeightM: number;
   /** The seabed's level above chart datum. */
   readonly seabedHeightM: number;
+  /** Ends with the height, which is kept when the whole label does not fit. */
   readonly floatLabel: string;
   /** Sorted and disjoint. */
   readonly agroundIntervals: readonly Interval[];
@@ -60,6 +61,8 @@ const SEABED_STRIP_HEIGHT = 42;
 const TICK_STEP_HOURS = 6;
 const TICK_HALF_WIDTH = 26;
 const BAR_HEIGHT = 5;
+/** A length has a no-break space, so it stays whole. */
+const LAST_SPACE_PATTERN = / (?=[^ ]*$)/;
 
 /** The tide over a seabed, in amber where the boat is aground. */
 export function GroundingCurve({
@@ -123,7 +126,9 @@ function computeLayout(options: GroundingLayoutOptions): GroundingLayout {
     includedHeightsM: [seabedHeightM, floatHeightM],
   });
   const floatY = geometry.getY(floatHeightM);
-  const labels = placeLevelLabel(geometry, [floatLabel], floatY, 'above');
+  const twoLines = floatLabel.split(LAST_SPACE_PATTERN);
+  const wordings = [[floatLabel], twoLines, twoLines.slice(-1)];
+  const labels = placeLevelLabel(geometry, wordings, floatY, 'above');
   return { geometry, labels, floatY, seabedY };
 }
 

@@ -56,20 +56,20 @@ export function removeCollidingLabels(labels: readonly CurveLabel[]): CurveLabel
 }
 
 /**
- * Labels a horizontal line with the first of `texts` that fits: in the sky above the line, or in
- * the water on `waterSide` of it. Returns no label where none fits.
+ * Labels a horizontal line with the first of `wordings` (lists of lines) that fits: in the sky
+ * above it, or in the water on `waterSide` of it. Returns no label where none fits.
  */
 export function placeLevelLabel(
   geometry: CurveGeometry,
-  texts: readonly string[],
+  wordings: readonly (readonly string[])[],
   lineY: number,
   waterSide: 'above' | 'below',
   obstacles: readonly Box[] = [],
 ): CurveLabel[] {
-  for (const text of texts) {
+  for (const texts of wordings) {
     for (const isInWater of [false, true]) {
       const color = isInWater ? 'onWater' : 'textPrimary';
-      const lines = [{ text, size: 13, weight: 'semibold', color } as const];
+      const lines = texts.map((text): LabelLine => ({ text, size: 13, weight: 'semibold', color }));
       const isBelow = isInWater && waterSide === 'below';
       const top = isBelow ? lineY + 3 : lineY - 4 - getLinesHeight(lines);
       const label = findFreePosition(geometry, lines, top, (candidate) => {

@@ -144,12 +144,13 @@ function placeAccessLabels(
     return createLabel(geometry, [line], geometry.getX(timeMs), geometry.height - LOW_LABEL_INSET);
   }
 
+  const edgeXs = windows.flatMap(({ startMs, endMs }) => [startMs, endMs]).map(geometry.getX);
   const highWaterLabels = extremes.filter(({ kind }) => kind === 'high').map(placeHighWaterLabel);
   const requiredText = requiredHeightM !== null && formatter.formatLength(requiredHeightM, 'up');
   const requiredLabels = requiredText
     ? placeLevelLabel(
         geometry,
-        [t('curve.heightNeeded', { height: requiredText }), requiredText],
+        [[t('curve.heightNeeded', { height: requiredText })], [requiredText]],
         requiredY,
         'below',
         highWaterLabels,
@@ -159,6 +160,9 @@ function placeAccessLabels(
     ...placeWindowLabels(geometry, windows, geometry.height - WINDOW_LABEL_INSET, formatTime),
     ...highWaterLabels,
     ...requiredLabels,
-    ...extremes.filter(({ kind }) => kind === 'low').map(placeLowWaterLabel),
+    ...extremes
+      .filter(({ kind }) => kind === 'low')
+      .map(placeLowWaterLabel)
+      .filter(({ left, right }) => !edgeXs.some((x) => x > left && x < right)),
   ];
 }
