@@ -54,10 +54,15 @@ export function EntryRow({ index, today, onRemove }: EntryRowProps): ReactElemen
           onPress={onRemove}
         />
       </View>
-      <FigureField name={`entries.${index}.open`} label={t('times.open')} />
+      <FigureField
+        name={`entries.${index}.open`}
+        label={t('times.open')}
+        placeholder={t('times.placeholder')}
+      />
       <FigureField
         name={`entries.${index}.close`}
         label={t('times.close')}
+        placeholder={t('times.placeholder')}
         hint={isOvernight ? t('times.nextDay') : lockingHint}
       />
       {isPickerOpen && (

@@ -12,6 +12,7 @@ interface FigureFieldProps {
   readonly label: string;
   readonly hint?: string;
   readonly unit?: string;
+  readonly placeholder?: string;
 }
 
 /** Levels need a minus sign and times a separator. The decimal pad of iOS has no minus. */
@@ -19,7 +20,5 @@ const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numer
 
 export function FigureField(props: FigureFieldProps): ReactElement {
   const { control } = useFiguresForm();
-  return (
-    <TextField {...props} control={control} isShort keyboardType={KEYBOARD_TYPE} placeholder="–" />
-  );
+  return <TextField {...props} control={control} isShort keyboardType={KEYBOARD_TYPE} />;
 }

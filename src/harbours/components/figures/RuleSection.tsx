@@ -33,32 +33,34 @@ export function RuleSection({ harbour }: { harbour: Harbour | null }): ReactElem
       ? { value, label: t(recordedRule ? 'rule.recorded' : 'rule.none'), description: recordedRule }
       : { value, label: t(`rule.${value}`) },
   );
-  const isReplacing = recordedRule !== undefined && choice.value !== 'recorded';
+  const footer = recordedRule === undefined ? undefined : t('rule.footer');
   return (
-    <Section title={t('rule.title')} footer={isReplacing ? t('rule.footer') : undefined}>
-      <OptionRows options={options} value={choice.value} onChange={choice.onChange} />
+    <>
+      <Section title={t('rule.title')}>
+        <OptionRows options={options} value={choice.value} onChange={choice.onChange} />
+      </Section>
       {choice.value === 'gateHeights' && (
-        <FigureField
-          name="gateOpen"
-          label={t('rule.gateOpen')}
-          hint={t('rule.gateOpenHint', { datum: t(`datums.${datum}`) })}
-          unit={lengthUnit}
-        />
-      )}
-      {choice.value === 'gateHeights' && (
-        <FigureField
-          name="gateClose"
-          label={t('rule.gateClose')}
-          hint={t('rule.gateCloseHint')}
-          unit={lengthUnit}
-        />
+        <Section footer={footer}>
+          <FigureField
+            name="gateOpen"
+            label={t('rule.gateOpen')}
+            hint={t('rule.gateOpenHint', { datum: t(`datums.${datum}`) })}
+            unit={lengthUnit}
+          />
+          <FigureField
+            name="gateClose"
+            label={t('rule.gateClose')}
+            hint={t('rule.gateCloseHint')}
+            unit={lengthUnit}
+          />
+        </Section>
       )}
       {choice.value === 'highWaterOffsets' && (
-        <FigureField name="beforeHw" label={t('rule.beforeHw')} unit={t('rule.minuteUnit')} />
+        <Section footer={footer}>
+          <FigureField name="beforeHw" label={t('rule.beforeHw')} unit={t('rule.minuteUnit')} />
+          <FigureField name="afterHw" label={t('rule.afterHw')} unit={t('rule.minuteUnit')} />
+        </Section>
       )}
-      {choice.value === 'highWaterOffsets' && (
-        <FigureField name="afterHw" label={t('rule.afterHw')} unit={t('rule.minuteUnit')} />
-      )}
-    </Section>
+    </>
   );
 }

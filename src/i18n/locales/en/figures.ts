@@ -2,8 +2,7 @@ export const figures = {
   title: 'My figures',
   newTitle: 'Add a harbour',
   editTitle: 'Edit my harbour',
-  introduction:
-    'Copy figures from an almanac or the harbour office. They stay on this device and count on the chart, in widgets and in alerts.',
+  introduction: 'From an almanac or the harbour office. Your figures count everywhere in Halftide.',
   notTidal:
     'The level here does not follow the sea tide, so only times that the harbour publishes can be used.',
   invalid: 'Check the marked fields.',
@@ -79,6 +78,7 @@ export const figures = {
     remove: 'Remove this opening of {{date}}',
     open: 'Opens',
     close: 'Closes',
+    placeholder: 'hh:mm',
     nextDay: 'Next day',
     lockingHint: 'Empty for a single locking',
     opensAtMidnight: 'Enter 00:00 on the next date.',

@@ -5,8 +5,7 @@ export const figures: Translation<typeof english> = {
   title: 'Mes données',
   newTitle: 'Ajouter un port',
   editTitle: 'Modifier mon port',
-  introduction:
-    'Reprenez les chiffres d’un almanach ou de la capitainerie. Ils restent sur cet appareil et valent pour la carte, les widgets et les alertes.',
+  introduction: 'D’après un almanach ou la capitainerie. Vos données valent partout dans Halftide.',
   notTidal:
     'Ici, le niveau ne suit pas la marée du large\u00a0: seuls les horaires publiés par le port sont utilisables.',
   invalid: 'Vérifiez les champs signalés.',
@@ -85,6 +84,7 @@ export const figures: Translation<typeof english> = {
     remove: 'Supprimer cette ouverture du {{date}}',
     open: 'Ouverture',
     close: 'Fermeture',
+    placeholder: 'hh:mm',
     nextDay: 'Le lendemain',
     lockingHint: 'Vide pour un sas ponctuel',
     opensAtMidnight: 'Saisissez 00:00 à la date suivante.',

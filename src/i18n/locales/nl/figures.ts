@@ -5,8 +5,7 @@ export const figures: Translation<typeof english> = {
   title: 'Mijn gegevens',
   newTitle: 'Haven toevoegen',
   editTitle: 'Mijn haven wijzigen',
-  introduction:
-    'Neem gegevens over uit een almanak of van het havenkantoor. Ze blijven op dit apparaat en gelden op de kaart, in widgets en in meldingen.',
+  introduction: 'Uit een almanak of van het havenkantoor. Jouw gegevens gelden overal in Halftide.',
   notTidal:
     'Het peil volgt hier niet het zeetij, dus alleen tijden die de haven publiceert zijn bruikbaar.',
   invalid: 'Controleer de gemarkeerde velden.',
@@ -84,6 +83,7 @@ export const figures: Translation<typeof english> = {
     remove: 'Deze opening van {{date}} verwijderen',
     open: 'Opent',
     close: 'Sluit',
+    placeholder: 'uu:mm',
     nextDay: 'De volgende dag',
     lockingHint: 'Leeg voor een losse schutting',
     opensAtMidnight: 'Vul 00:00 in op de volgende datum.',
