@@ -18,6 +18,8 @@ export const FORECAST_HORIZON_MS = 2 * MS_PER_DAY;
 /** A longer grounding misses at least one day's tides: the boat is neaped. */
 const MAX_UNNEAPED_DURATION_MS = MS_PER_DAY;
 
+const TOUCH_TOLERANCE_M = 0.001;
+
 /** The searches for one period, done once so that moving the cursor within it is cheap. */
 export interface KeelForecast {
   readonly site: KeelSite;
@@ -32,7 +34,10 @@ export type KeelStatus = 'afloat' | 'aground' | 'dry';
 export interface KeelState {
   readonly timeMs: number;
   readonly status: KeelStatus;
+  /** Zero unless afloat. */
   readonly clearanceM: number;
+  /** The rise of tide that the boat needs to float. Zero while the keel only just touches. */
+  readonly missingRiseM: number;
   /** Zero when dry. */
   readonly depthM: number;
   readonly isRising: boolean;
@@ -74,7 +79,8 @@ export function computeKeelState(forecast: KeelForecast, timeMs: number): KeelSt
   return {
     timeMs,
     status: getKeelStatus(site, clearanceM, isAground),
-    clearanceM,
+    clearanceM: isAground ? 0 : clearanceM,
+    missingRiseM: clearanceM < -TOUCH_TOLERANCE_M ? -clearanceM : 0,
     depthM: Math.max(0, clearanceM + site.draughtM),
     isRising: findTideState(site.model, timeMs).isRising,
     grounding: groundings.at(0) ?? null,

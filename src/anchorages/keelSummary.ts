@@ -4,6 +4,7 @@ import { computeClearanceM, type KeelSite } from './keelSite';
 
 export interface KeelSummary {
   readonly status: KeelStatus;
+  /** Zero unless afloat. */
   readonly clearanceM: number;
   /** The next touch while afloat, otherwise the next refloat. Null beyond the horizon. */
   readonly nextChangeMs: number | null;
@@ -18,7 +19,7 @@ export function summarizeKeel(site: KeelSite, timeMs: number): KeelSummary {
   const changeMs = (isAground ? aground.endMs : aground?.startMs) ?? horizon.endMs;
   return {
     status: getKeelStatus(site, clearanceM, isAground),
-    clearanceM,
+    clearanceM: isAground ? 0 : clearanceM,
     nextChangeMs: changeMs < horizon.endMs ? changeMs : null,
   };
 }

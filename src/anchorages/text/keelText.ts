@@ -1,4 +1,5 @@
 import type { Locale } from '@/i18n/locale';
+import type { ColorName } from '@/ui/theme/colors';
 
 import type { KeelState } from '../keelForecast';
 import type { KeelSummary } from '../keelSummary';
@@ -7,9 +8,9 @@ import { describeEventTime, type TimeContext } from './momentText';
 export interface KeelAnswer {
   readonly headline: string;
   /** What happens next. */
-  readonly outlook: string | null;
-  readonly trend: string;
-  readonly isWarning: boolean;
+  readonly emphasis: string;
+  readonly emphasisColor: ColorName;
+  readonly detail: string;
 }
 
 export function describeKeelState(
@@ -20,8 +21,8 @@ export function describeKeelState(
   const t = locale.i18n.getFixedT(null, 'anchorages');
   return {
     ...(state.status === 'afloat' ? describeAfloat : describeAground)(locale, state, context),
-    trend: t(state.isRising ? 'state.rising' : 'state.falling'),
-    isWarning: state.belowMargin !== null,
+    detail: t(state.isRising ? 'state.rising' : 'state.falling'),
+    emphasisColor: state.belowMargin ? 'warningText' : 'openText',
   };
 }
 
@@ -29,33 +30,36 @@ function describeAfloat(
   locale: Locale,
   { clearanceM, grounding, timeMs }: KeelState,
   context: TimeContext,
-): Pick<KeelAnswer, 'headline' | 'outlook'> {
+): Pick<KeelAnswer, 'headline' | 'emphasis'> {
   const t = locale.i18n.getFixedT(null, 'anchorages');
   const { formatDuration, formatLength } = locale.formatter;
   const headline = t('state.underKeel', { clearance: formatLength(clearanceM, 'down') });
   const touchMs = grounding?.touchMs ?? null;
-  if (touchMs === null) return { headline, outlook: t('state.afloat') };
+  if (touchMs === null) return { headline, emphasis: t('state.afloat') };
   // A countdown from any other time than now would be misread.
-  const outlook =
+  const emphasis =
     timeMs === context.nowMs
       ? t('state.touchesIn', { duration: formatDuration(touchMs - timeMs) })
       : t('state.touches', { when: describeEventTime(locale, touchMs, context) });
-  return { headline, outlook };
+  return { headline, emphasis };
 }
 
 function describeAground(
   locale: Locale,
-  { grounding, timeMs }: KeelState,
+  { grounding, missingRiseM, timeMs }: KeelState,
   context: TimeContext,
-): Pick<KeelAnswer, 'headline' | 'outlook'> {
+): Pick<KeelAnswer, 'headline' | 'emphasis'> {
   const t = locale.i18n.getFixedT(null, 'anchorages');
   const refloatMs = grounding?.refloatMs ?? null;
   if (refloatMs === null) {
-    return { headline: t('state.neverRefloats'), outlook: t('state.agroundPastYear') };
+    return { headline: t('state.neverRefloats'), emphasis: t('state.agroundPastYear') };
   }
   return {
-    headline: t('state.refloats', { when: describeEventTime(locale, refloatMs, context) }),
-    outlook: t('state.agroundFor', {
+    headline:
+      missingRiseM > 0
+        ? t('state.refloats', { when: describeEventTime(locale, refloatMs, context) })
+        : t('state.underKeel', { clearance: locale.formatter.formatLength(0, 'down') }),
+    emphasis: t('state.agroundFor', {
       duration: locale.formatter.formatDuration(refloatMs - timeMs),
     }),
   };
@@ -90,11 +94,6 @@ export function describeCrossSection(locale: Locale, state: KeelState): string {
   return t(`section.${state.status}Description`, {
     depth: formatLength(state.depthM, 'down'),
     clearance: formatLength(state.clearanceM, 'down'),
-    rise: formatLength(getMissingRiseM(state), 'up'),
+    rise: formatLength(state.missingRiseM, 'up'),
   });
-}
-
-/** Zero in the rounded minute at either end of a grounding, when the boat is barely afloat. */
-export function getMissingRiseM(state: KeelState): number {
-  return Math.max(0, -state.clearanceM);
 }

@@ -14,6 +14,7 @@ import { Button } from '@/ui/components/Button';
 import { FormScreen } from '@/ui/components/FormScreen';
 import { Section } from '@/ui/components/Section';
 import { TextField } from '@/ui/components/TextField';
+import { AnswerHeading } from '@/ui/drawings/AnswerHeading';
 
 import { encodeCalculationParameters } from '../../forms/anchorageDraft';
 import {
@@ -28,7 +29,6 @@ import { createKeelSite } from '../../keelSite';
 import { describeKeelState } from '../../text/keelText';
 import { DepthSection } from '../editor/DepthSection';
 import { ReferencePointSection } from '../editor/ReferencePointSection';
-import { KeelHeading } from '../KeelHeading';
 import { MomentRow } from '../MomentRow';
 import { CalculationResult } from './CalculationResult';
 
@@ -72,18 +72,16 @@ export function KeelCalculatorScreen(): ReactElement {
       <FormScreen
         title={t('calculator.title')}
         hero={
-          <KeelHeading
-            answer={
-              state
-                ? describeKeelState(locale, state, { timeZone, nowMs })
-                : {
-                    headline: t('calculator.incomplete'),
-                    outlook: null,
-                    trend: t('calculator.incompleteHint'),
-                    isWarning: false,
-                  }
-            }
-          />
+          state ? (
+            <AnswerHeading {...describeKeelState(locale, state, { timeZone, nowMs })} />
+          ) : (
+            <AnswerHeading
+              headline={t('calculator.incomplete')}
+              emphasis={null}
+              emphasisColor="textPrimary"
+              detail={t('calculator.incompleteHint')}
+            />
+          )
         }
         footer={
           input && (

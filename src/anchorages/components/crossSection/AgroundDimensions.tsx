@@ -10,7 +10,6 @@ import { SvgLabel } from '@/ui/drawings/SvgLabel';
 import { useColors } from '@/ui/hooks/useColors';
 
 import type { KeelState } from '../../keelForecast';
-import { getMissingRiseM } from '../../text/keelText';
 import { SEABED_Y, type SectionLayout } from './sectionLayout';
 
 interface AgroundDimensionsProps {
@@ -48,7 +47,7 @@ export function AgroundDimensions({ layout, state }: AgroundDimensionsProps): Re
       <DimensionLabel
         x={dimensionX - LABEL_PADDING}
         centreY={riseBottomY - DIMENSION_LABEL_HEIGHTS.emphasised / 2}
-        value={formatLength(getMissingRiseM(state), 'up')}
+        value={formatLength(state.missingRiseM, 'up')}
         caption={t('section.moreToFloat')}
         color={warningText}
         maxWidth={width - dimensionX}

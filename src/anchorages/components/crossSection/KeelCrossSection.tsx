@@ -33,7 +33,7 @@ export function KeelCrossSection({ width, site, state }: KeelCrossSectionProps):
       accessibilityLabel={`${describeCrossSection(locale, state)} ${seabedText}.`}
     >
       <AnchoredBoat layout={layout} draughtM={site.draughtM} />
-      {state.status === 'afloat' ? (
+      {state.missingRiseM === 0 ? (
         <AfloatDimensions layout={layout} draughtM={site.draughtM} clearanceM={state.clearanceM} />
       ) : (
         <AgroundDimensions layout={layout} state={state} />

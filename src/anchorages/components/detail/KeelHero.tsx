@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { useLocale } from '@/i18n/hooks/useLocale';
 import { useNowMs } from '@/time/hooks/useClock';
+import { AnswerHeading } from '@/ui/drawings/AnswerHeading';
 import { useLayout } from '@/ui/hooks/useLayout';
 
 import { computeKeelState, type KeelForecast } from '../../keelForecast';
 import { describeKeelState } from '../../text/keelText';
 import { KeelCrossSection } from '../crossSection/KeelCrossSection';
-import { KeelHeading } from '../KeelHeading';
 import { TimeControls } from './TimeControls';
 
 interface KeelHeroProps {
@@ -26,7 +26,7 @@ export function KeelHero({ forecast, timeMs, onSelectTime }: KeelHeroProps): Rea
   const state = computeKeelState(forecast, timeMs);
   return (
     <>
-      <KeelHeading answer={describeKeelState(locale, state, context)} />
+      <AnswerHeading {...describeKeelState(locale, state, context)} />
       <View>
         <KeelCrossSection width={screenWidth} site={site} state={state} />
         <TimeControls timeMs={timeMs} timeZone={site.timeZone} onSelect={onSelectTime} />

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isOnChart } from '@/coastline/viewport';
-import type { Position } from '@/geo/position';
+import { computeDistanceNm, type Position } from '@/geo/position';
 import { useLocale } from '@/i18n/hooks/useLocale';
 import { AccuracyRow } from '@/tides/components/AccuracyRow';
 import type { ReferencePoint } from '@/tides/referencePointSchema';
 import { ListRow } from '@/ui/components/ListRow';
 import { Section } from '@/ui/components/Section';
 
-import { describePointDistance } from '../../text/pointText';
+import { describeDistance } from '../../text/pointText';
 import { PositionMap } from '../PositionMap';
 
 interface PlaceSectionProps {
@@ -28,7 +28,7 @@ export function PlaceSection({ position, point }: PlaceSectionProps): ReactEleme
       {point && (
         <ListRow
           title={t('point.title')}
-          subtitle={`${point.name} · ${describePointDistance(locale, position, point)}`}
+          subtitle={`${point.name} · ${describeDistance(locale, computeDistanceNm(position, point))}`}
           onPress={() => router.push({ pathname: '/tides', params: { point: point.id } })}
         />
       )}

@@ -60,7 +60,10 @@ export function AnchorageForm({ draft }: { draft: AnchorageDraft }): ReactElemen
   function changePosition(nextPosition: Position): void {
     const proposal = proposeReferencePoint(nextPosition, catalogue);
     const nextPointId = selectProposedPointId(proposal, getValues('referencePointId'));
+    // A point that was chosen before any position, as in a quick calculation, is not replaced.
+    const isPointKept = position === null && point !== null;
     setValue('position', nextPosition, USER_EDIT);
+    if (isPointKept) return;
     setValue('referencePointId', nextPointId, { shouldValidate: nextPointId !== null });
   }
 

@@ -100,7 +100,7 @@ export function DepthSection({ point, draughtM }: DepthSectionProps): ReactEleme
           onPress={() => changeTime(null)}
         />
       )}
-      {isSounded && point && <DerivedLevelNotice point={point} values={values} />}
+      {point && <DerivedLevelNotice point={point} values={values} />}
     </>
   );
 }

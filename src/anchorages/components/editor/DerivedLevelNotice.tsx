@@ -9,6 +9,7 @@ import type { ReferencePoint } from '@/tides/referencePointSchema';
 import { useNowMs } from '@/time/hooks/useClock';
 import { Notice } from '@/ui/components/Notice';
 
+import { isSounding } from '../../anchorage';
 import { createMeasurementSchema, type MeasurementFormValues } from '../../forms/measurementForm';
 import { computeBottomBelowDatumM } from '../../keelSite';
 import { describeSeabed } from '../../text/keelText';
@@ -37,7 +38,8 @@ export function DerivedLevelNotice({
     };
   });
 
-  if (gated.status === 'locked') {
+  const isSounded = isSounding(values.depthSource);
+  if (gated.status === 'locked' && isSounded) {
     return <Notice tone="info" icon="lock-closed" message={t('depth.levelLocked')} />;
   }
   if (gated.status !== 'ready') return null;
@@ -47,7 +49,7 @@ export function DerivedLevelNotice({
       tone="info"
       icon="layers"
       title={describeSeabed(locale, gated.value.bottomBelowDatumM)}
-      message={t('depth.tideThen', { height, point: point.name })}
+      message={isSounded ? t('depth.tideThen', { height, point: point.name }) : undefined}
     />
   );
 }

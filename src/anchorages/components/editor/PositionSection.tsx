@@ -66,7 +66,6 @@ export function PositionSection({ position, error, onChange }: PositionSectionPr
       </Section>
       {isPinSheetOpen && (
         <PinDropSheet
-          isVisible
           initialPosition={position ?? lastKnownPosition}
           onConfirm={confirmPin}
           onClose={() => setIsPinSheetOpen(false)}
