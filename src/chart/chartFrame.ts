@@ -1,3 +1,4 @@
+import { listInsetBoxes } from '@/coastline/labelPlacement';
 import type { Insets, Size } from '@/coastline/viewport';
 import type { Box } from '@/ui/drawings/labelLayout';
 import { GUTTER, SIDE_PANEL_WIDTH, SPACING, TOUCH_TARGET } from '@/ui/theme/metrics';
@@ -39,7 +40,7 @@ const LOCATE_HEIGHT = TOUCH_TARGET + CONTROL_GAP;
 const ZOOM_HEIGHT = 2 * TOUCH_TARGET + CONTROL_GAP;
 /** The zoom buttons give way where they would leave less of the chart's height than this. */
 const MIN_FREE_HEIGHT = 60;
-const ATTRIBUTION_SIZE = { width: 260, height: 22 };
+const ATTRIBUTION_SIZE = { width: 220, height: 22 };
 
 /** The side panel and the controls of a wide window keep this distance from its edges. */
 export function getWideMargins({ top, right, bottom, left }: Insets, size: Size): Insets {
@@ -77,9 +78,7 @@ export function computeChartFrame(inputs: FrameInputs): ChartFrame {
     hasLocateButton,
     hasZoomControl,
     controlBoxes: [
-      { left: 0, right: size.width, top: 0, bottom: insets.top },
-      { left: 0, right: size.width, top: floorY, bottom: size.height },
-      { left: 0, right: insets.left, top: 0, bottom: size.height },
+      ...listInsetBoxes(size, insets),
       { left: right - TOUCH_TARGET, right, top: floorY - buttonsHeight, bottom: floorY },
       {
         left,

@@ -14,11 +14,11 @@ import {
 import type { Position } from '@/geo/position';
 import type { Language } from '@/i18n/languages';
 
-import { buildClusters, getClusterZoom, type ClusterRadii } from './clusters';
+import { buildClusters, getClusterZoom, type ClusterSpacing } from './clusters';
 
 const GULF_OF_SAINT_MALO = [
-  { lat: 49.72, lon: -3.2 },
-  { lat: 48.32, lon: -1.46 },
+  { lat: 49.68, lon: -3.2 },
+  { lat: 48.42, lon: -1.46 },
 ];
 const DUTCH_COAST = [
   { lat: 53.55, lon: 3.2 },
@@ -30,8 +30,8 @@ const PIN_MARGIN_PT = 56;
 /** One tap on a cluster zooms by at most this much, so that the user keeps their bearings. */
 const MAX_EXPANSION_ZOOM_CHANGE = 3;
 const MIN_SELECTION_ZOOM = 8;
-/** The radius of the selected pin plus that of a single one. */
-const MIN_NEIGHBOUR_DISTANCE_PT = 42;
+/** The radius of the selected pin plus that of a cluster. */
+const MIN_NEIGHBOUR_DISTANCE_PT = 50;
 const ZOOM_SEARCH_STEP = 0.5;
 
 /** Corners of the area that the chart shows until it has been moved. */
@@ -40,15 +40,15 @@ export function getHomeArea(language: Language): readonly Position[] {
 }
 
 /** Returns a closer viewport in which `members` split up, or null when no zoom splits them. */
-export function findExpandedViewport(
-  members: readonly { readonly point: WorldPoint }[],
-  radii: ClusterRadii,
+export function findExpandedViewport<Item extends { readonly point: WorldPoint }>(
+  members: readonly Item[],
+  spacing: ClusterSpacing<Item>,
   zoom: number,
   size: Size,
   insets: Insets,
 ): Viewport | null {
   const splitsAt = (candidate: number): boolean =>
-    buildClusters(members, getClusterZoom(candidate), radii).length > 1;
+    buildClusters(members, getClusterZoom(candidate), spacing).length > 1;
   const splitZoom = listCloserZooms(zoom).find(splitsAt);
   if (splitZoom === undefined) return null;
   const positions = members.map(({ point }) => unprojectPoint(point));

@@ -14,8 +14,13 @@ import type { Harbour } from '@/harbours/harbour';
 import type { Language } from '@/i18n/languages';
 import type { Box } from '@/ui/drawings/labelLayout';
 
-import type { Cluster, ClusterRadii } from './clusters';
-import { getClusterName, type HarbourItem } from './harbourClusters';
+import { MIN_PIN_RADIUS_PT, type Cluster, type ClusterSpacing } from './clusters';
+import {
+  findSoleTimedHarbour,
+  getClusterName,
+  hasStateRing,
+  type HarbourItem,
+} from './harbourClusters';
 import { placePinLabel, type LabelRequest, type PinLabel } from './pinLabels';
 
 export interface AnchorageItem {
@@ -51,11 +56,16 @@ export interface SceneInputs {
   getDetailWidth(harbour: Harbour): number | null;
 }
 
-/** Anchorages merge sooner than harbours, which bounds the number of their pins on a screen. */
-export const ANCHORAGE_RADII: ClusterRadii = { singlePt: 16, clusterPt: 48 };
+/** Wider than a harbour cluster, which keeps the pins of many anchorages few. */
+const ANCHORAGE_CLUSTER_RADIUS_PT = 48;
+
+export const ANCHORAGE_SPACING: ClusterSpacing<AnchorageItem> = {
+  maxRadiusPt: ANCHORAGE_CLUSTER_RADIUS_PT,
+  getRadiusPt: (members) => (members.length > 1 ? ANCHORAGE_CLUSTER_RADIUS_PT : MIN_PIN_RADIUS_PT),
+};
 
 /** The drawn size of each kind of pin, with its ring. */
-export const PIN_RADII = { noTimes: 8, single: 14, anchorage: 14, cluster: 22, selected: 28 };
+const PIN_RADII = { noTimes: 8, single: 14, anchorage: 14, cluster: 22, selected: 28 };
 
 /** The zooms from which each kind of pin is named. */
 const MIN_LABEL_ZOOMS = { harbour: 6.5, noTimes: 8.5, anchorage: 8.5 };
@@ -104,10 +114,14 @@ export function buildChartScene(inputs: SceneInputs): ChartScene {
   return { selectedPin, harbourPins, anchoragePins, placeLabels };
 }
 
+/** The selected pin is drawn over its cluster, so it keeps that cluster's other members. */
 function createSelectedSpec(harbour: Harbour, inputs: SceneInputs): PinSpec<HarbourItem> {
   const point = projectPosition(harbour);
+  const isSelected = (item: HarbourItem): boolean => item.harbour === harbour;
+  const cluster = inputs.harbourClusters.find(({ members }) => members.some(isSelected));
+  const otherMembers = cluster?.members.filter((item) => !isSelected(item)) ?? [];
   return {
-    cluster: { point, members: [{ harbour, point }] },
+    cluster: { point, members: [{ harbour, point }, ...otherMembers] },
     centre: convertToScreen(point, inputs.viewport, inputs.size),
     radius: PIN_RADII.selected,
     label: { text: harbour.shortName, styleName: 'selected', prefersBelow: true },
@@ -118,21 +132,25 @@ function createHarbourSpec(
   cluster: Cluster<HarbourItem>,
   { viewport, size, getDetailWidth }: SceneInputs,
 ): PinSpec<HarbourItem> {
-  const centre = convertToScreen(cluster.point, viewport, size);
-  const isNamed = viewport.zoom >= MIN_LABEL_ZOOMS.harbour;
-  if (cluster.members.length > 1) {
-    const label = { text: getClusterName(cluster), styleName: 'major' } as const;
-    return { cluster, centre, radius: PIN_RADII.cluster, label: isNamed ? label : null };
+  const { point, members } = cluster;
+  const { harbour } = members[0];
+  const centre = convertToScreen(point, viewport, size);
+  const isSingle = members.length === 1;
+  const name = isSingle ? harbour.shortName : getClusterName(cluster);
+
+  if (isSingle ? getDetailWidth(harbour) === null : !hasStateRing(members)) {
+    const radius = isSingle ? PIN_RADII.noTimes : PIN_RADII.single;
+    const isNamed = viewport.zoom >= MIN_LABEL_ZOOMS.noTimes;
+    return { cluster, centre, radius, label: isNamed ? { text: name, styleName: 'minor' } : null };
   }
-  const { harbour } = cluster.members[0];
-  const detailWidth = getDetailWidth(harbour);
-  if (detailWidth === null) {
-    const label = { text: harbour.shortName, styleName: 'minor' } as const;
-    const isClose = viewport.zoom >= MIN_LABEL_ZOOMS.noTimes;
-    return { cluster, centre, radius: PIN_RADII.noTimes, label: isClose ? label : null };
-  }
-  const label = { text: harbour.shortName, styleName: 'major', detailWidth } as const;
-  return { cluster, centre, radius: PIN_RADII.single, label: isNamed ? label : null };
+
+  const radius = isSingle ? PIN_RADII.single : PIN_RADII.cluster;
+  if (viewport.zoom < MIN_LABEL_ZOOMS.harbour) return { cluster, centre, radius, label: null };
+  const timedHarbour = findSoleTimedHarbour(members);
+  const label = timedHarbour
+    ? { text: timedHarbour.shortName, detailWidth: getDetailWidth(timedHarbour) ?? 0 }
+    : { text: name, prefersBelow: !isSingle };
+  return { cluster, centre, radius, label: { ...label, styleName: 'major' } };
 }
 
 function createAnchorageSpec(

@@ -7,14 +7,18 @@ export interface Cluster<Item> {
   readonly members: readonly Item[];
 }
 
-export interface ClusterRadii {
-  readonly singlePt: number;
-  readonly clusterPt: number;
+/** The distance, in points, that a pin keeps free around its centre. */
+export interface ClusterSpacing<Item> {
+  readonly maxRadiusPt: number;
+  getRadiusPt(members: readonly Item[]): number;
 }
 
 interface MutableCluster<Item> extends Cluster<Item> {
   readonly members: Item[];
 }
+
+/** Two pins 32 points apart keep their centres out of each other's 44-point touch target. */
+export const MIN_PIN_RADIUS_PT = 16;
 
 /** Clusters change only at these steps of the zoom, so a pan or a slight pinch keeps them. */
 const ZOOM_STEP = 0.25;
@@ -29,14 +33,14 @@ export function getClusterZoom(zoom: number): number {
 export function buildClusters<Item extends { readonly point: WorldPoint }>(
   items: readonly Item[],
   zoom: number,
-  radii: ClusterRadii,
+  spacing: ClusterSpacing<Item>,
 ): Cluster<Item>[] {
   let clusters = items.map((item) => ({ point: item.point, members: [item] }));
   let previousCount;
   // A pin that becomes a cluster grows, and may then overlap one that it had cleared.
   do {
     previousCount = clusters.length;
-    clusters = mergeOverlappingClusters(clusters, getWorldSize(zoom), radii);
+    clusters = mergeOverlappingClusters(clusters, getWorldSize(zoom), spacing);
   } while (clusters.length < previousCount);
   return clusters;
 }
@@ -44,12 +48,11 @@ export function buildClusters<Item extends { readonly point: WorldPoint }>(
 function mergeOverlappingClusters<Item>(
   clusters: readonly MutableCluster<Item>[],
   worldSize: number,
-  { singlePt, clusterPt }: ClusterRadii,
+  { maxRadiusPt, getRadiusPt }: ClusterSpacing<Item>,
 ): MutableCluster<Item>[] {
-  const cellSize = (2 * clusterPt) / worldSize;
+  const cellSize = (2 * maxRadiusPt) / worldSize;
   const clustersByCell = new Map<number, MutableCluster<Item>[]>();
-  const getRadius = ({ members }: Cluster<Item>): number =>
-    (members.length > 1 ? clusterPt : singlePt) / worldSize;
+  const getRadius = ({ members }: Cluster<Item>): number => getRadiusPt(members) / worldSize;
 
   function findNearestOverlap(
     cluster: Cluster<Item>,

@@ -1,14 +1,29 @@
 import { describeState } from '@/harbours/accessText';
+import { STATUS_TEXT_COLORS } from '@/harbours/components/statusColors';
 import type { Harbour } from '@/harbours/harbour';
 import type { Locale } from '@/i18n/locale';
 import { estimateTextWidth } from '@/ui/drawings/labelLayout';
+import type { ColorName } from '@/ui/theme/colors';
 
 import type { DayStates, Phase } from './dayStates';
 import { DETAIL_FONT_SIZE } from './pinLabels';
 
 /** The second line of a pin's label: "until 09:51". */
+export interface LabelDetail {
+  readonly text: string;
+  readonly color: ColorName;
+}
+
+export function createLabelDetail(locale: Locale, harbour: Harbour, phase: Phase): LabelDetail {
+  return {
+    text: describeState(locale, harbour, phase.state, phase.startMs, 'label'),
+    color: STATUS_TEXT_COLORS[phase.state.status],
+  };
+}
+
+/** "Open until 09:51". */
 export function describePhase(locale: Locale, harbour: Harbour, phase: Phase): string {
-  return describeState(locale, harbour, phase.state, phase.startMs, 'label');
+  return describeState(locale, harbour, phase.state, phase.startMs, 'headline');
 }
 
 /**
@@ -26,7 +41,8 @@ export function createDetailMeasurer(
     if (!phases) return 0;
     const widths = phases
       .filter(({ state }) => state.status !== 'noTimes')
-      .map((phase) => estimateTextWidth(describePhase(locale, harbour, phase), DETAIL_FONT_SIZE));
+      .map((phase) => createLabelDetail(locale, harbour, phase))
+      .map(({ text }) => estimateTextWidth(text, DETAIL_FONT_SIZE));
     return widths.length > 0 ? Math.max(...widths) : null;
   }
 

@@ -1,6 +1,6 @@
 import { hasBoxOverlap, type Box } from '@/ui/drawings/labelLayout';
 
-import type { ScreenPoint, Size } from './viewport';
+import type { Insets, ScreenPoint, Size } from './viewport';
 
 /** The area of a view that is free for labels. Each label that is placed takes its part of it. */
 export interface LabelSpace {
@@ -33,6 +33,17 @@ export function createCentredBox(centre: ScreenPoint, { width, height }: Size): 
     top: centre.y - height / 2,
     bottom: centre.y + height / 2,
   };
+}
+
+/** Returns the four strips of a view that lie outside `insets`. */
+export function listInsetBoxes({ width, height }: Size, insets: Insets): Box[] {
+  const view = { left: 0, top: 0, right: width, bottom: height };
+  return [
+    { ...view, bottom: insets.top },
+    { ...view, left: width - insets.right },
+    { ...view, top: height - insets.bottom },
+    { ...view, right: insets.left },
+  ].filter(({ left, right, top, bottom }) => left < right && top < bottom);
 }
 
 function containsBox(outer: Box, inner: Box): boolean {

@@ -2,103 +2,61 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { useAnchorages } from '@/anchorages/hooks/useAnchorages';
 import { useStationaryPress } from '@/coastline/hooks/useStationaryPress';
 import type { ViewportController } from '@/coastline/hooks/useViewportController';
-import { projectPosition } from '@/coastline/mercator';
-import type { Insets } from '@/coastline/viewport';
-import { describeState } from '@/harbours/accessText';
 import type { Harbour } from '@/harbours/harbour';
-import { useHarbours } from '@/harbours/hooks/useHarbours';
-import { useLocale } from '@/i18n/hooks/useLocale';
-import type { Box } from '@/ui/drawings/labelLayout';
 
+import type { ChartFrame } from '../chartFrame';
 import { findExpandedViewport } from '../chartMoves';
-import { ANCHORAGE_RADII, buildChartScene, type AnchorageItem } from '../chartScene';
-import { buildClusters, getClusterZoom, type Cluster } from '../clusters';
-import { findPhase, type DayStates } from '../dayStates';
-import { HARBOUR_RADII, rankHarbours, type HarbourItem } from '../harbourClusters';
+import { ANCHORAGE_SPACING, type AnchorageItem } from '../chartScene';
+import type { Cluster } from '../clusters';
+import type { DayStates } from '../dayStates';
+import { HARBOUR_SPACING, type HarbourItem } from '../harbourClusters';
 import { useChartNavigation } from '../hooks/useChartNavigation';
-import { useChartStore } from '../hooks/useChartStore';
-import { createDetailMeasurer } from '../pinText';
-import { PinChoiceSheet, type PinChoice } from './PinChoiceSheet';
+import { useChartScene } from '../hooks/useChartScene';
+import { HarbourChoiceSheet } from './HarbourChoiceSheet';
+import { PinChoiceSheet } from './PinChoiceSheet';
 import { PinLayer } from './PinLayer';
 
 interface ChartContentProps {
   readonly controller: ViewportController;
-  readonly insets: Insets;
-  readonly controlBoxes: readonly Box[];
+  readonly frame: ChartFrame;
   readonly dayStates: DayStates | null;
   readonly selectedHarbour: Harbour | null;
   onBackgroundPress(): void;
 }
 
-/** Clusters the harbours and anchorages, and handles presses on their pins. */
+/** The pins, and what a press on one does: open it, zoom in on it, or list what it holds. */
 export function ChartContent({
   controller: { viewport, size, moveTo },
-  insets,
-  controlBoxes,
+  frame: { insets, controlBoxes },
   dayStates,
   selectedHarbour,
   onBackgroundPress,
 }: ChartContentProps): ReactElement {
   const { t } = useTranslation('chart');
-  const locale = useLocale();
-  const store = useChartStore();
   const { openScreen, selectHarbour } = useChartNavigation();
   const backgroundHandlers = useStationaryPress(onBackgroundPress);
-  const [choiceList, setChoiceList] = useState<{ title: string; choices: PinChoice[] } | null>(
-    null,
-  );
-  const { harbourClusters, anchorageClusters } = useClusters(getClusterZoom(viewport.zoom));
-  const getDetailWidth = useDetailMeasurer(dayStates);
-  const scene = buildChartScene({
-    viewport,
-    size,
-    language: locale.language,
-    harbourClusters,
-    anchorageClusters,
-    selectedHarbour,
-    controlBoxes,
-    getDetailWidth,
-  });
+  const scene = useChartScene({ viewport, size, selectedHarbour, controlBoxes }, dayStates);
+  const [harbourChoices, setHarbourChoices] = useState<readonly HarbourItem[]>([]);
+  const [anchorageChoices, setAnchorageChoices] = useState<readonly AnchorageItem[]>([]);
 
-  function createHarbourChoice({ harbour }: HarbourItem): PinChoice {
-    const phase = findPhase(dayStates, harbour, store.timeMs.getValue());
-    return {
-      id: harbour.id,
-      title: harbour.name,
-      subtitle: phase && describeState(locale, harbour, phase.state, phase.startMs, 'headline'),
-      status: phase?.state.status,
-      onSelect: () => selectHarbour(harbour),
-    };
+  function openAnchorage(id: string): void {
+    openScreen({ pathname: '/anchorage/[id]', params: { id } });
   }
 
-  function createAnchorageChoice({ anchorage: { id, name } }: AnchorageItem): PinChoice {
-    const onSelect = (): void => openScreen({ pathname: '/anchorage/[id]', params: { id } });
-    return { id, title: name, onSelect };
-  }
-
-  function openChoices(title: string, choices: PinChoice[]): void {
-    if (choices.length === 1) choices[0].onSelect();
-    else setChoiceList({ title, choices });
-  }
-
-  function handleHarbourPress(pressed: Cluster<HarbourItem>): void {
-    // The selected pin is drawn over its cluster, and stands for it.
-    const { harbour } = pressed.members[0];
-    const { members } =
-      harbourClusters.find((cluster) => cluster.members.some((item) => item.harbour === harbour)) ??
-      pressed;
-    const target = findExpandedViewport(members, HARBOUR_RADII, viewport.zoom, size, insets);
-    if (target) moveTo(target);
-    else openChoices(t('choice.harbour'), members.map(createHarbourChoice));
+  function handleHarbourPress({ members }: Cluster<HarbourItem>): void {
+    const target = findExpandedViewport(members, HARBOUR_SPACING, viewport.zoom, size, insets);
+    if (members.length === 1) selectHarbour(members[0].harbour);
+    else if (target) moveTo(target);
+    else setHarbourChoices(members);
   }
 
   function handleAnchoragePress({ members }: Cluster<AnchorageItem>): void {
-    const target = findExpandedViewport(members, ANCHORAGE_RADII, viewport.zoom, size, insets);
-    if (target) moveTo(target);
-    else openChoices(t('choice.anchorage'), members.map(createAnchorageChoice));
+    const target = findExpandedViewport(members, ANCHORAGE_SPACING, viewport.zoom, size, insets);
+    if (members.length === 1) openAnchorage(members[0].anchorage.id);
+    else if (target) moveTo(target);
+    else setAnchorageChoices(members);
   }
 
   return (
@@ -116,29 +74,27 @@ export function ChartContent({
         onHarbourPress={handleHarbourPress}
         onAnchoragePress={handleAnchoragePress}
       />
-      {choiceList && <PinChoiceSheet {...choiceList} onClose={() => setChoiceList(null)} />}
+      {harbourChoices.length > 0 && (
+        <HarbourChoiceSheet
+          members={harbourChoices}
+          dayStates={dayStates}
+          onSelect={selectHarbour}
+          onClose={() => setHarbourChoices([])}
+        />
+      )}
+      {anchorageChoices.length > 0 && (
+        <PinChoiceSheet
+          title={t('choice.anchorage')}
+          choices={anchorageChoices.map(({ anchorage: { id, name } }) => ({
+            id,
+            title: name,
+            onSelect: () => openAnchorage(id),
+          }))}
+          onClose={() => setAnchorageChoices([])}
+        />
+      )}
     </>
   );
-}
-
-function useClusters(zoom: number): {
-  harbourClusters: Cluster<HarbourItem>[];
-  anchorageClusters: Cluster<AnchorageItem>[];
-} {
-  const harbourItems = rankHarbours(useHarbours());
-  const anchorageItems = useAnchorages().map((anchorage) => ({
-    anchorage,
-    point: projectPosition(anchorage),
-  }));
-  return {
-    harbourClusters: buildClusters(harbourItems, zoom, HARBOUR_RADII),
-    anchorageClusters: buildClusters(anchorageItems, zoom, ANCHORAGE_RADII),
-  };
-}
-
-/** A hook, so that the compiler keeps the measurer and its cache across viewport changes. */
-function useDetailMeasurer(dayStates: DayStates | null): (harbour: Harbour) => number | null {
-  return createDetailMeasurer(useLocale(), dayStates);
 }
 
 const styles = StyleSheet.create({ background: { ...StyleSheet.absoluteFill, cursor: 'auto' } });

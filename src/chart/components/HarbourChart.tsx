@@ -90,8 +90,7 @@ export function HarbourChart({ selectedId, isPanelOpen = false }: HarbourChartPr
       <InteractiveCoastlineView controller={controller} onLongPress={addAnchorage}>
         <ChartContent
           controller={controller}
-          insets={insets}
-          controlBoxes={frame.controlBoxes}
+          frame={frame}
           dayStates={dayStates.status === 'ready' ? dayStates.value : null}
           selectedHarbour={selectedHarbour}
           onBackgroundPress={() => isSheetOpen && clearHarbourSelection()}

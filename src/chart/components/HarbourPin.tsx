@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Circle, G } from 'react-native-svg';
 
-import { describeState } from '@/harbours/accessText';
 import { useLocale } from '@/i18n/hooks/useLocale';
 import { StatusPinShape } from '@/ui/drawings/StatusPin';
 import { useColors } from '@/ui/hooks/useColors';
@@ -11,7 +10,7 @@ import type { Cluster } from '../clusters';
 import { findPhase, type DayStates } from '../dayStates';
 import type { HarbourItem } from '../harbourClusters';
 import { useChartTimeSelector } from '../hooks/useChartTime';
-import { describePhase } from '../pinText';
+import { createLabelDetail, describePhase } from '../pinText';
 import { PinFrame } from './PinFrame';
 
 export interface HarbourPinProps {
@@ -23,7 +22,6 @@ export interface HarbourPinProps {
 
 const SELECTED_SCALE = 1.75;
 const HALO_COLORS = { open: 'openFill', closed: 'closedText', noTimes: 'primary' } as const;
-const DETAIL_COLORS = { open: 'openText', closed: 'closedText', noTimes: 'textSecondary' } as const;
 
 export function HarbourPin({
   pin,
@@ -36,16 +34,12 @@ export function HarbourPin({
   const { harbour } = pin.cluster.members[0];
   const phase = useChartTimeSelector((timeMs) => findPhase(dayStates, harbour, timeMs));
   const status = phase?.state.status;
-  const headline = phase && describeState(locale, harbour, phase.state, phase.startMs, 'headline');
-  const detail = phase && {
-    text: describePhase(locale, harbour, phase),
-    color: DETAIL_COLORS[phase.state.status],
-  };
+  const headline = phase && describePhase(locale, harbour, phase);
   return (
     <PinFrame
       pin={pin}
       accessibilityLabel={headline ? `${harbour.name}, ${headline}` : harbour.name}
-      detail={detail}
+      detail={phase && createLabelDetail(locale, harbour, phase)}
       isSelected={isSelected}
       onPress={() => onPress(pin.cluster)}
     >

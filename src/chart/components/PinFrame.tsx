@@ -8,7 +8,8 @@ import { PressTarget } from '@/ui/components/PressTarget';
 import { TOUCH_TARGET } from '@/ui/theme/metrics';
 
 import type { Pin } from '../chartScene';
-import { PinLabelView, type LabelDetail } from './PinLabelView';
+import type { LabelDetail } from '../pinText';
+import { PinLabelView } from './PinLabelView';
 
 interface PinFrameProps {
   readonly pin: Pin<unknown>;

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import Svg from 'react-native-svg';
 
 import { HaloText } from '@/coastline/components/HaloText';
-import type { ColorName } from '@/ui/theme/colors';
 
 import {
   DETAIL_FONT_SIZE,
@@ -11,11 +10,7 @@ import {
   LABEL_STYLES,
   type PinLabel,
 } from '../pinLabels';
-
-export interface LabelDetail {
-  readonly text: string;
-  readonly color: ColorName;
-}
+import type { LabelDetail } from '../pinText';
 
 interface PinLabelViewProps extends PinLabel {
   readonly detail?: LabelDetail;

@@ -68,10 +68,10 @@ export function SliderTrack({ width, period, point }: SliderTrackProps): ReactEl
         {curve && <Path d={curve.areaPath} fill={colors.waterGradient[0]} fillOpacity={0.86} />}
         <MoonSymbol x={17} y={13} color={colors.onWater} />
         <G transform={`translate(${noonX} 13)`}>
-          <Circle r={3.2} fill={colors.warningFill} />
+          <Circle r={3.2} fill={colors.warningText} />
           <Path
             d={SUN_RAYS_PATH}
-            stroke={colors.warningFill}
+            stroke={colors.warningText}
             strokeWidth={1.5}
             strokeLinecap="round"
           />
@@ -79,7 +79,7 @@ export function SliderTrack({ width, period, point }: SliderTrackProps): ReactEl
         <SvgLabel
           x={width - 11}
           y={TRACK_HEIGHT - 4}
-          text={point.name}
+          text={point.name.split(' (')[0]}
           color={colors.onWater}
           size={10}
           weight="medium"

@@ -6,10 +6,17 @@ import { useLocale } from '@/i18n/hooks/useLocale';
 import { Drawing } from '@/ui/drawings/Drawing';
 import { SPACING } from '@/ui/theme/metrics';
 
-import { createCentredBox, createLabelSpace } from '../labelPlacement';
+import { createCentredBox, createLabelSpace, listInsetBoxes } from '../labelPlacement';
 import { projectPosition } from '../mercator';
 import { layOutPlaceLabels } from '../placeLabels';
-import { convertToScreen, type ScreenPoint, type Size, type Viewport } from '../viewport';
+import {
+  convertToScreen,
+  getInsetCentre,
+  type Insets,
+  type ScreenPoint,
+  type Size,
+  type Viewport,
+} from '../viewport';
 import { Attribution } from './Attribution';
 import { CoastlineLayers } from './CoastlineLayers';
 import { PlaceName } from './PlaceName';
@@ -18,6 +25,8 @@ interface CoastlineViewProps {
   readonly size: Size;
   readonly viewport: Viewport;
   readonly accessibilityLabel: string;
+  /** The edges that other views overlap. Place names and the attribution stay out of them. */
+  readonly coveredInsets?: Insets;
   /** Returns react-native-svg elements, which are drawn over the coastline. */
   children(project: (position: Position) => ScreenPoint): ReactNode;
 }
@@ -25,16 +34,20 @@ interface CoastlineViewProps {
 /** The middle of a small map holds the caller's subject, so no place name is put there. */
 const SUBJECT_SIZE = { width: 64, height: 64 };
 
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
 /** A chart that does not move. */
 export function CoastlineView({
   size,
   viewport,
   accessibilityLabel,
+  coveredInsets = NO_INSETS,
   children,
 }: CoastlineViewProps): ReactElement {
   const { language } = useLocale();
-  const subjectBox = createCentredBox({ x: size.width / 2, y: size.height / 2 }, SUBJECT_SIZE);
-  const labels = layOutPlaceLabels(viewport, size, language, createLabelSpace(size, [subjectBox]));
+  const subjectBox = createCentredBox(getInsetCentre(size, coveredInsets), SUBJECT_SIZE);
+  const space = createLabelSpace(size, [subjectBox, ...listInsetBoxes(size, coveredInsets)]);
+  const labels = layOutPlaceLabels(viewport, size, language, space);
   return (
     <View style={size}>
       <Drawing {...size} accessibilityLabel={accessibilityLabel}>
@@ -48,11 +61,13 @@ export function CoastlineView({
         ))}
         {children((position) => convertToScreen(projectPosition(position), viewport, size))}
       </Drawing>
-      <Attribution style={styles.attribution} />
+      <Attribution
+        style={[styles.attribution, { right: coveredInsets.right, bottom: coveredInsets.bottom }]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  attribution: { position: 'absolute', right: SPACING.md, bottom: SPACING.xs },
+  attribution: { position: 'absolute', marginRight: SPACING.md, marginBottom: SPACING.xs },
 });

@@ -23,7 +23,7 @@ import { PlaceNames } from './PlaceNames';
 import { ZoomControl } from './ZoomControl';
 
 interface PinDropSheetProps {
-  readonly isVisible: boolean;
+  readonly isVisible?: boolean;
   readonly initialPosition: Position | null;
   onConfirm(position: Position): void;
   onClose(): void;
@@ -32,7 +32,10 @@ interface PinDropSheetProps {
 const INITIAL_ZOOM = 11;
 
 /** The user moves the chart under a fixed pin. */
-export function PinDropSheet({ isVisible, ...props }: PinDropSheetProps): ReactElement | null {
+export function PinDropSheet({
+  isVisible = true,
+  ...props
+}: PinDropSheetProps): ReactElement | null {
   const { t } = useTranslation('coastline');
   if (!isVisible) return null;
   return (

@@ -1,5 +1,5 @@
 export const coastline = {
-  attribution: '© OpenStreetMap contributors, IGN, CBS',
+  attribution: '© OpenStreetMap contributors',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   pinDrop: {

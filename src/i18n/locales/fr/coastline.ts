@@ -2,7 +2,7 @@ import type { Translation } from '../../Translation';
 import type { coastline as english } from '../en/coastline';
 
 export const coastline: Translation<typeof english> = {
-  attribution: '© les contributeurs d’OpenStreetMap, IGN, CBS',
+  attribution: '© les contributeurs d’OpenStreetMap',
   zoomIn: 'Zoom avant',
   zoomOut: 'Zoom arrière',
   pinDrop: {

@@ -2,7 +2,7 @@ import type { Translation } from '../../Translation';
 import type { coastline as english } from '../en/coastline';
 
 export const coastline: Translation<typeof english> = {
-  attribution: '© OpenStreetMap-bijdragers, IGN, CBS',
+  attribution: '© OpenStreetMap-bijdragers',
   zoomIn: 'Inzoomen',
   zoomOut: 'Uitzoomen',
   pinDrop: {
