@@ -52,3 +52,14 @@ it('opens Binic for about 90 minutes on a tide of coefficient 54', () => {
   expect(startMs).toBeGreaterThanOrEqual(Date.parse('2025-07-08T17:20+02:00'));
   expect(endMs).toBeLessThanOrEqual(Date.parse('2025-07-08T19:00+02:00'));
 });
+
+it('keeps Binic within its reported times on a larger tide', () => {
+  const [{ startMs, endMs }] = findWindows('binic', '2020-08-30').slice(-1);
+  expect(startMs).toBeGreaterThanOrEqual(Date.parse('2020-08-30T17:15+02:00'));
+  expect(endMs).toBeLessThanOrEqual(Date.parse('2020-08-30T19:30+02:00'));
+});
+
+it('keeps St Helier Marina shut until its reported opening on a spring tide', () => {
+  const [{ startMs }] = findWindows('st-helier-marina', '2015-09-01').slice(-1);
+  expect(startMs).toBeGreaterThanOrEqual(Date.parse('2015-09-01T18:30+01:00'));
+});
