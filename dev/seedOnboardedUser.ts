@@ -9,7 +9,7 @@ import type { FakeBilling } from './fakes/createFakeBilling';
 
 const DEFAULT_BOAT: Boat = { keelDraughtM: 1.5, boardUpDraughtM: null, marginM: 0.5 };
 
-export interface OnboardedUser {
+interface OnboardedUser {
   readonly boat?: Partial<Boat>;
   readonly entitlement?: EntitlementState;
 }

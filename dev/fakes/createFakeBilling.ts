@@ -26,7 +26,7 @@ const MODES = [
 ] as const;
 const SUBSCRIPTION_DURATION_MS = 365 * MS_PER_DAY;
 
-export type FakeBillingMode = (typeof MODES)[number];
+type FakeBillingMode = (typeof MODES)[number];
 
 export interface FakeBilling extends Billing {
   readonly controls: DevControl[];

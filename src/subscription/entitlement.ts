@@ -1,7 +1,7 @@
 import type { Entitlement, EntitlementState } from '@/services/Billing';
 import { floorToMinute, MS_PER_HOUR } from '@/time/durations';
 
-export const TRIAL_DURATION_MS = 72 * MS_PER_HOUR;
+const TRIAL_DURATION_MS = 72 * MS_PER_HOUR;
 const EXPIRY_NOTICE_DURATION_MS = 24 * MS_PER_HOUR;
 
 export function createTrialEntitlement(startMs: number): Entitlement {
@@ -32,5 +32,8 @@ export function isExpiryImminent(entitlement: Entitlement, timeMs: number): bool
 
 /** Distinguishes an ended subscription from an ended trial. */
 export function wasPurchased(entitlement: Entitlement): boolean {
-  return entitlement.state !== 'trial' && entitlement.verifiedAt !== null;
+  const { trialStart } = entitlement;
+  return (
+    trialStart === null || getExpiryMs(entitlement) - Date.parse(trialStart) !== TRIAL_DURATION_MS
+  );
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Entitlement } from '@/services/Billing';
 
-import { getExpiryMs, getStateAt } from './entitlement';
+import { getStateAt } from './entitlement';
 
 /** The last answer from billing, with what is needed to detect a clock that was set back. */
 export interface EntitlementCache {
@@ -50,13 +50,16 @@ export function applyBillingAnswer(
   return { ...observeClock(cache, nowMs), entitlement };
 }
 
-/** The entitlement at `nowMs`, with `expiresAt` expressed on the device's clock. */
+/** The entitlement at `nowMs`, with its start and expiry expressed on the device's clock. */
 export function resolveEntitlement(cache: EntitlementCache, nowMs: number): Entitlement {
   const { entitlement, clockLagMs } = observeClock(cache, nowMs);
+  const convertToDeviceTime = (instant: string): string =>
+    new Date(Date.parse(instant) - clockLagMs).toISOString();
   return {
     ...entitlement,
     state: getStateAt(entitlement, nowMs + clockLagMs),
-    expiresAt: new Date(getExpiryMs(entitlement) - clockLagMs).toISOString(),
+    trialStart: entitlement.trialStart && convertToDeviceTime(entitlement.trialStart),
+    expiresAt: convertToDeviceTime(entitlement.expiresAt),
   };
 }
 

@@ -1,6 +1,6 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
-import { createTrialEntitlement, isExpiryImminent } from '@/subscription/entitlement';
+import { createTrialEntitlement, isExpiryImminent, wasPurchased } from '@/subscription/entitlement';
 import {
   applyBillingAnswer,
   observeClock,
@@ -54,6 +54,10 @@ describe('trial', () => {
 describe('a clock that is set back', () => {
   test('does not revive an expired trial', () => {
     expect(resolveEntitlement(observeHours(trialCache, [73]), atHour(1)).state).toBe('expired');
+  });
+
+  test('does not make an ended trial read as an ended subscription', () => {
+    expect(wasPurchased(resolveEntitlement(observeHours(trialCache, [73]), atHour(1)))).toBe(false);
   });
 
   test('does not pause the trial', () => {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
+import { useThemeName } from '@/ui/hooks/useColors';
 import { useToast } from '@/ui/hooks/useToast';
 
 import { wasPurchased } from '../entitlement';
@@ -23,6 +24,8 @@ export function SubscribePrompt({ variant = 'hero' }: { variant?: PromptVariant 
   const { runningAction, runAction } = useBillingRequest((outcome) =>
     showToast(t(`outcome.${outcome}`)),
   );
+  // A dark surface would not stand out from the water.
+  const buttonVariant = useThemeName() === 'light' ? 'surface' : 'primary';
   const isHero = variant === 'hero';
   const hasSubscribed = entitlement !== null && wasPurchased(entitlement);
   const panel = (
@@ -32,7 +35,7 @@ export function SubscribePrompt({ variant = 'hero' }: { variant?: PromptVariant 
       message={t(hasSubscribed ? 'prompt.subscriptionEnded' : 'prompt.trialEnded')}
     >
       <Button
-        variant="surface"
+        variant={buttonVariant}
         isCompact={!isHero}
         label={t('subscribe')}
         onPress={() => router.push('/subscribe')}
