@@ -11,7 +11,7 @@ async function requestDeniedPosition() {
 
 test('a denied location permission points to the manual pin', async () => {
   await requestDeniedPosition();
-  expect(screen.getByText(/may not use your location\. Drop a pin/)).toBeOnTheScreen();
+  expect(screen.getByText(/Location is turned off for Halftide\. Drop a pin/)).toBeOnTheScreen();
 });
 
 test('an anchorage with a manual pin is saved', async () => {

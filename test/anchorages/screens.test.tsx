@@ -59,6 +59,13 @@ describe('the detail', () => {
     expect(screen.getByRole('heading', { name: '1.2 m under the keel' })).toBeOnTheScreen();
   });
 
+  test('returns to now by itself after ten minutes', async () => {
+    const app = await launchOnDetail(DRYING);
+    await chooseTime('Choose a date and time', '18:30');
+    await app.setTime('2027-06-04T14:10:00+02:00');
+    expect(screen.getByRole('heading', { name: '1.2 m under the keel' })).toBeOnTheScreen();
+  });
+
   test('lowers the clearance by the allowance', async () => {
     const { stores } = await launchOnDetail(DRYING);
     await act(() => stores.tideStore.saveAllowance({ source: 'gauge', belowPredictionM: 0.3 }));

@@ -46,9 +46,9 @@ export function SyncStatusRow(): ReactElement {
     <ListRow
       title={t(`title.${sync.provider}`)}
       subtitle={
-        outcome === 'noAccount'
-          ? t(`noAccount.${sync.provider}`)
-          : t(`outcome.${outcome}`, { time: formatTime(attemptMs, clock.getTimeZone()) })
+        outcome === 'noAccount' || outcome === 'synced'
+          ? t(`${outcome}.${sync.provider}`, { time: formatTime(attemptMs, clock.getTimeZone()) })
+          : t(`outcome.${outcome}`)
       }
       leading={<Icon {...ICONS[outcome]} />}
       trailing={

@@ -19,8 +19,7 @@ interface AgroundDimensionsProps {
 
 const LABEL_GAP = 12;
 const LABEL_PADDING = 4;
-/** The depth label needs this much room between the seabed and the boat's waterline. */
-const DEPTH_LABEL_HEIGHT = 20;
+const DEPTH_LABEL_HEIGHT = 12;
 
 export function AgroundDimensions({ layout, state }: AgroundDimensionsProps): ReactElement {
   const { t } = useTranslation('anchorages');
@@ -28,7 +27,10 @@ export function AgroundDimensions({ layout, state }: AgroundDimensionsProps): Re
   const { formatLength } = useFormatter();
   const { dimensionX, sternX, surfaceY, waterlineY, width } = layout;
   const isDry = state.status === 'dry';
-  const riseBottomY = Math.min(waterlineY, SEABED_Y - DEPTH_LABEL_HEIGHT) - LABEL_PADDING;
+  // The depth label goes above the surface where the water is too shallow to hold it.
+  const isDepthSubmerged = SEABED_Y - surfaceY >= DEPTH_LABEL_HEIGHT + LABEL_PADDING;
+  const depthLabelY = (isDepthSubmerged ? SEABED_Y : surfaceY) - LABEL_PADDING;
+  const riseBottomY = Math.min(waterlineY, depthLabelY - DEPTH_LABEL_HEIGHT) - LABEL_PADDING;
   return (
     <G>
       <DashedLine startX={sternX} endX={width} y={waterlineY} color={warningText} />
@@ -55,7 +57,7 @@ export function AgroundDimensions({ layout, state }: AgroundDimensionsProps): Re
       />
       <SvgLabel
         x={isDry ? dimensionX - LABEL_PADDING : dimensionX + LABEL_GAP}
-        y={SEABED_Y - 6}
+        y={depthLabelY}
         text={
           isDry ? t('state.dry') : t('section.deep', { depth: formatLength(state.depthM, 'down') })
         }

@@ -16,9 +16,9 @@ export interface SectionLayout {
 export const SECTION_HEIGHT = 240;
 export const SEABED_Y = 200;
 
-/** Deeper water is not drawn to scale, so that the boat stays in view. */
-const MIN_SURFACE_Y = 76;
-const MAX_DRAUGHT_HEIGHT = 68;
+/** Deeper water is not drawn to scale, so that the boat stays below the time controls. */
+const MIN_SURFACE_Y = 98;
+const MAX_DRAUGHT_HEIGHT = 58;
 const BOW_MARGIN_SHARE = 0.14;
 /** The room to the right of the stern for a dimension line and its labels. */
 const DIMENSIONS_WIDTH = 118;

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getDraughtM } from '@/boat/boat';
@@ -14,6 +14,7 @@ import { StatusView } from '@/ui/components/StatusView';
 import type { Anchorage } from '../../anchorage';
 import { useKeelForecast } from '../../hooks/useKeelForecast';
 import { useKeelSiteContext } from '../../hooks/useKeelSiteContext';
+import { useTemporaryTime } from '../../hooks/useTemporaryTime';
 import { computeKeelState, getHorizon } from '../../keelForecast';
 import { createKeelSite } from '../../keelSite';
 import { openEditor } from '../navigation';
@@ -41,8 +42,8 @@ export function AnchoragePage({ anchorage, alertButton }: AnchoragePageProps): R
   const siteContext = useKeelSiteContext();
   const { boat, catalogue } = siteContext;
   const point = catalogue.getPoint(anchorage.referencePointId);
-  const [chosenMs, setChosenMs] = useState<number | null>(null);
-  const [scrubbedMs, setScrubbedMs] = useState<number | null>(null);
+  const [chosenMs, setChosenMs] = useTemporaryTime();
+  const [scrubbedMs, setScrubbedMs] = useTemporaryTime();
   const timeMs = chosenMs ?? nowMs;
   const gated = useKeelForecast(() => createKeelSite(anchorage, siteContext), timeMs);
   const forecast = gated.status === 'ready' ? gated.value : null;

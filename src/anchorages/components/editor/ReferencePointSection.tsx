@@ -52,6 +52,9 @@ export function ReferencePointSection({
 
   return (
     <>
+      {proposal && proposal.status !== 'agreed' && (
+        <Notice message={t(`point.${proposal.status}`)} />
+      )}
       <Section title={t('point.title')}>
         {options.length > 0 && (
           <OptionRows options={options} value={point?.id ?? ''} onChange={onChange} />
@@ -76,9 +79,6 @@ export function ReferencePointSection({
           <RowError message={error} />
         </View>
       </Section>
-      {proposal && proposal.status !== 'agreed' && (
-        <Notice message={t(`point.${proposal.status}`)} />
-      )}
       {isPickerOpen && (
         <ReferencePointPicker
           selectedId={point?.id ?? null}

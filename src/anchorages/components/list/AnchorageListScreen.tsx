@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +22,7 @@ import { StatusView } from '@/ui/components/StatusView';
 import { useColors } from '@/ui/hooks/useColors';
 import { GUTTER, RADII, SPACING } from '@/ui/theme/metrics';
 
+import type { Anchorage } from '../../anchorage';
 import { createAnchorageIndex, searchAnchorages } from '../../anchorageSearch';
 import { useAnchorages } from '../../hooks/useAnchorages';
 import { useAnchorageStore } from '../../hooks/useAnchorageStore';
@@ -63,17 +64,25 @@ function AnchorageList(): ReactElement {
   const anchorages = useAnchorages();
   const openedMsById = useObservable(useAnchorageStore().openedMsById);
   const isUnlocked = useObservable(useSubscriptionStore().isUnlocked);
+  const listRef = useRef<FlashListRef<Anchorage>>(null);
   const [query, setQuery] = useState('');
   const index = createAnchorageIndex(anchorages, openedMsById);
   const matches = searchAnchorages(index, query);
+
+  function changeQuery(nextQuery: string): void {
+    setQuery(nextQuery);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   return (
     <>
       {(anchorages.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
         <View style={styles.search}>
-          <SearchField placeholder={t('list.search')} value={query} onChange={setQuery} />
+          <SearchField placeholder={t('list.search')} value={query} onChange={changeQuery} />
         </View>
       )}
       <FlashList
+        ref={listRef}
         data={matches}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index: rowIndex }) => (
@@ -132,7 +141,7 @@ function CalculatorLink(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
+  search: { paddingHorizontal: GUTTER, paddingVertical: SPACING.xs },
   header: { gap: SPACING.md, paddingVertical: SPACING.md },
   firstRow: { borderTopLeftRadius: RADII.group, borderTopRightRadius: RADII.group },
   lastRow: { borderBottomLeftRadius: RADII.group, borderBottomRightRadius: RADII.group },

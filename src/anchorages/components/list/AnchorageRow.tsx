@@ -16,11 +16,13 @@ import { useRowText } from '../../hooks/useRowText';
 import { AnchorShape } from '../AnchorShape';
 
 const DISC_RADIUS = 18;
+/** On a narrower screen the caption of the clearance would squeeze the name. */
+const MIN_CAPTIONED_WIDTH = 360;
 
 export function AnchorageRow({ anchorage }: { anchorage: Anchorage }): ReactElement {
   const { t } = useTranslation('anchorages');
   const colors = useColors();
-  const { isCramped } = useLayout();
+  const { isCramped, screenWidth } = useLayout();
   const { detail, figure, hasClearance, tone } = useRowText(anchorage);
   const { foreground, background } = TONES[tone];
   const figureLabel = hasClearance ? t('state.underKeel', { clearance: figure }) : figure;
@@ -45,7 +47,7 @@ export function AnchorageRow({ anchorage }: { anchorage: Anchorage }): ReactElem
             <AppText variant="title" color={foreground} align={align}>
               {figure}
             </AppText>
-            {hasClearance && (
+            {hasClearance && screenWidth >= MIN_CAPTIONED_WIDTH && (
               <AppText color="textSecondary" align={align}>
                 {t('section.underKeel')}
               </AppText>

@@ -41,8 +41,8 @@ export const anchorages = {
     agroundPastYear: 'No tide is high enough within a year',
     aground: 'Aground',
     dry: 'Dry',
-    rising: 'tide rising',
-    falling: 'tide falling',
+    rising: 'tide\u00a0rising',
+    falling: 'tide\u00a0falling',
     noTideData: 'No tide data',
   },
   seabed: {
@@ -88,9 +88,9 @@ export const anchorages = {
     min: 'Least depth',
     max: 'Greatest depth',
     minClearance: 'Least under the keel',
-    anchorNow: 'To stay afloat, anchor now in',
-    anchorThen: 'To stay afloat, anchor then in',
-    anchorHint: 'From the surface, margin included',
+    anchorNow: 'Least depth to anchor in now',
+    anchorThen: 'Least depth to anchor in then',
+    anchorHint: 'To stay afloat, with your margin',
   },
   detail: {
     keel: 'Anchorage · keel {{draught}}',
@@ -122,7 +122,7 @@ export const anchorages = {
     useGps: 'Use GPS',
     dropPin: 'Drop a pin',
     required: 'Use GPS or drop a pin.',
-    denied: 'Halftide may not use your location. Drop a pin on the chart instead.',
+    denied: 'Location is turned off for Halftide. Drop a pin on the chart instead.',
     unavailable: 'No GPS fix. Try again, or drop a pin on the chart.',
   },
   point: {

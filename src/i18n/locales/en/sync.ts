@@ -1,13 +1,16 @@
 export const sync = {
-  title: { icloud: 'Anchorages in iCloud', googleDrive: 'Anchorages in Google Drive' },
+  title: { icloud: 'Sync with iCloud', googleDrive: 'Sync with Google Drive' },
   noAccount: {
     icloud:
       'On this device only. Sign in to iCloud and turn on iCloud Drive in the system settings.',
     googleDrive: 'On this device only. Tap to connect your Google account.',
   },
+  synced: {
+    icloud: 'On. iCloud exchanges changes whenever there is a connection.',
+    googleDrive: 'Up to date, checked at {{time}}',
+  },
   outcome: {
     pending: 'Syncing…',
-    synced: 'Up to date, checked at {{time}}',
     failed: 'Couldn’t sync. Your anchorages are safe on this device. Tap to try again.',
     quotaExceeded:
       'The cloud space for anchorages is full. New ones stay on this device until you delete some.',

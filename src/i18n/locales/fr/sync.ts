@@ -2,15 +2,18 @@ import type { Translation } from '../../Translation';
 import type { sync as english } from '../en/sync';
 
 export const sync: Translation<typeof english> = {
-  title: { icloud: 'Mouillages dans iCloud', googleDrive: 'Mouillages dans Google Drive' },
+  title: { icloud: 'Synchronisation iCloud', googleDrive: 'Synchronisation Google Drive' },
   noAccount: {
     icloud:
       'Sur cet appareil seulement. Connectez-vous à iCloud et activez iCloud Drive dans les réglages du système.',
     googleDrive: 'Sur cet appareil seulement. Touchez pour connecter votre compte Google.',
   },
+  synced: {
+    icloud: 'Activé. iCloud échange les modifications dès qu’il y a du réseau.',
+    googleDrive: 'À jour, vérifié à {{time}}',
+  },
   outcome: {
     pending: 'Synchronisation…',
-    synced: 'À jour, vérifié à {{time}}',
     failed:
       'Synchronisation impossible. Vos mouillages sont intacts sur cet appareil. Touchez pour réessayer.',
     quotaExceeded:

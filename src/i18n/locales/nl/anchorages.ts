@@ -34,7 +34,7 @@ export const anchorages: Translation<typeof english> = {
   state: {
     underKeel: '{{clearance}} onder de kiel',
     afloat: 'Vlot in de komende 48\u00a0u',
-    touches: 'Raakt de bodem {{when}}',
+    touches: 'Loopt vast {{when}}',
     touchesIn: 'Vast over {{duration}}',
     touchesAgain: 'Weer vast {{when}}',
     refloats: 'Weer vlot {{when}}',
@@ -44,8 +44,8 @@ export const anchorages: Translation<typeof english> = {
     agroundPastYear: 'Binnen een jaar is geen tij hoog genoeg',
     aground: 'Vast',
     dry: 'Droog',
-    rising: 'rijzend water',
-    falling: 'vallend water',
+    rising: 'rijzend\u00a0water',
+    falling: 'vallend\u00a0water',
     noTideData: 'Geen getijgegevens',
   },
   seabed: {
@@ -91,9 +91,9 @@ export const anchorages: Translation<typeof english> = {
     min: 'Minste diepte',
     max: 'Grootste diepte',
     minClearance: 'Minste onder de kiel',
-    anchorNow: 'Om vlot te blijven, anker nu op',
-    anchorThen: 'Om vlot te blijven, anker dan op',
-    anchorHint: 'Vanaf de waterlijn, met je marge',
+    anchorNow: 'Minste diepte om nu te ankeren',
+    anchorThen: 'Minste diepte om dan te ankeren',
+    anchorHint: 'Om vlot te blijven, met je marge',
   },
   detail: {
     keel: 'Ankerplaats · kiel {{draught}}',

@@ -2,15 +2,18 @@ import type { Translation } from '../../Translation';
 import type { sync as english } from '../en/sync';
 
 export const sync: Translation<typeof english> = {
-  title: { icloud: 'Ankerplaatsen in iCloud', googleDrive: 'Ankerplaatsen in Google Drive' },
+  title: { icloud: 'Synchronisatie met iCloud', googleDrive: 'Synchronisatie met Google Drive' },
   noAccount: {
     icloud:
       'Alleen op dit apparaat. Log in bij iCloud en zet iCloud Drive aan in de systeeminstellingen.',
     googleDrive: 'Alleen op dit apparaat. Tik om je Google-account te koppelen.',
   },
+  synced: {
+    icloud: 'Aan. iCloud wisselt wijzigingen uit zodra er verbinding is.',
+    googleDrive: 'Bijgewerkt, gecontroleerd om {{time}}',
+  },
   outcome: {
     pending: 'Synchroniseren…',
-    synced: 'Bijgewerkt, gecontroleerd om {{time}}',
     failed:
       'Synchroniseren lukt niet. Je ankerplaatsen staan veilig op dit apparaat. Tik om het opnieuw te proberen.',
     quotaExceeded:
