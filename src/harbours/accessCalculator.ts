@@ -2,8 +2,12 @@ import { containsTime, type Interval } from '@/time/intervals';
 import type { LocalDate } from '@/time/localDate';
 import { convertWallTime } from '@/time/zones';
 
-import { computeNeapingGap, computeState, findStableInterval } from './accessState';
-import { NEAR_SEARCH_DAY_COUNT } from './accessState';
+import {
+  computeNeapingGap,
+  computeState,
+  findStableInterval,
+  NEAR_SEARCH_DAY_COUNT,
+} from './accessState';
 import type { AccessState, AccessWindow, BoatClearance, NeapingGap } from './accessWindow';
 import { computeRequiredHeightM, isOverDraughtLimit, type AccessConditions } from './dayAccess';
 import type { Harbour } from './harbour';

@@ -1,6 +1,6 @@
 import type { Locale } from '@/i18n/locale';
 import { MS_PER_DAY } from '@/time/durations';
-import { containsTime } from '@/time/intervals';
+import { containsTime, getDurationMs, type Interval } from '@/time/intervals';
 import { countDaysBetween } from '@/time/localDate';
 import { getLocalDate, getWallMinute } from '@/time/zones';
 
@@ -38,7 +38,7 @@ export function describeReason(
   return t('closedReason.draught', { limit });
 }
 
-/** "04:47–09:51", "about 17:05–21:28" or "locking at 10:30". */
+/** "04:47–09:51", "about Thu 19:00–00:30" or "locking 10:30". */
 export function describeWindow(
   locale: Locale,
   harbour: Harbour,
@@ -47,20 +47,16 @@ export function describeWindow(
   separator = '–',
 ): string {
   const t = locale.i18n.getFixedT(null, 'access');
-  const { formatDayTime, formatTime, formatTimeRange } = locale.formatter;
+  const { formatDayTime } = locale.formatter;
   const { startMs, endMs, basis, isLocking } = window;
   const precision = basis === 'rule' ? 'approximate' : 'exact';
   const formatEdge = (timeMs: number): string =>
     formatDayTime(timeMs, harbour.timeZone, referenceMs);
-  if (isLocking) return t(`${precision}.locking`, { time: formatTime(endMs, harbour.timeZone) });
+  if (isLocking) return t(`${precision}.locking`, { time: formatEdge(endMs) });
   if (startMs === -Infinity && endMs === Infinity) return capitalize(t('state.alwaysOpen'));
   if (startMs === -Infinity) return t(`${precision}.until`, { time: formatEdge(endMs) });
   if (endMs === Infinity) return t(`${precision}.from`, { time: formatEdge(startMs) });
-  // Without its days, a window of 25 hours would read as one of an hour.
-  const range =
-    endMs - startMs >= MS_PER_DAY
-      ? formatEdge(startMs) + separator + formatEdge(endMs)
-      : formatTimeRange(window, harbour.timeZone, separator);
+  const range = formatRange(locale, window, harbour.timeZone, referenceMs, separator);
   return basis === 'rule' ? t('approximate.range', { range }) : range;
 }
 
@@ -89,6 +85,24 @@ export function describeNeapingGap(
   if (!nextWindow) return t('neaping.noNextWindow', { when });
   const date = formatDate(getLocalDate(nextWindow.startMs, timeZone), 'long');
   return t('neaping.until', { when, date });
+}
+
+/** Without its day, yesterday evening's window would read as this evening's. */
+function formatRange(
+  { formatter }: Locale,
+  interval: Interval,
+  timeZone: string,
+  referenceMs: number,
+  separator: string,
+): string {
+  const { startMs, endMs } = interval;
+  const start = formatter.formatDayTime(startMs, timeZone, referenceMs);
+  if (getDurationMs(interval) >= MS_PER_DAY) {
+    return start + separator + formatter.formatDayTime(endMs, timeZone, referenceMs);
+  }
+  return getLocalDate(startMs, timeZone) === getLocalDate(referenceMs, timeZone)
+    ? formatter.formatTimeRange(interval, timeZone, separator)
+    : start + separator + formatter.formatTime(endMs, timeZone);
 }
 
 function getFirstFiniteEdgeMs({ startMs, endMs }: AccessWindow): number {
@@ -124,6 +138,12 @@ function buildStatePhrase(
       precision === 'exact' &&
       getLocalDate(window.startMs, timeZone) === getLocalDate(referenceMs, timeZone);
     return t(readsAt ? 'exact.opensAt' : `${precision}.opens`, formatEdge(window.startMs));
+  }
+  // A lock that needs notice is not open to a boat that simply arrives.
+  if (harbour.noticeHours && window.basis !== 'calendar') {
+    return isHeadline && window.endMs !== Infinity
+      ? t(`${precision}.onRequestUntil`, formatEdge(window.endMs))
+      : t('state.onRequest');
   }
   if (window.endMs === Infinity) return t('state.alwaysOpen');
   return t(`${precision}.${isHeadline ? 'openUntil' : 'until'}`, formatEdge(window.endMs));

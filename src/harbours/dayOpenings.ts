@@ -1,6 +1,11 @@
 import { MS_PER_MINUTE } from '@/time/durations';
-import { hasOverlap, intersectIntervals, mergeIntervals } from '@/time/intervals';
-import { subtractIntervals, type Interval } from '@/time/intervals';
+import {
+  hasOverlap,
+  intersectIntervals,
+  mergeIntervals,
+  subtractIntervals,
+  type Interval,
+} from '@/time/intervals';
 
 import type { AccessWindow, WindowBasis } from './accessWindow';
 import type { ScheduleEntry } from './calendarSchema';

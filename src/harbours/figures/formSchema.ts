@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
 import { isOnChart } from '@/coastline/viewport';
+import type { Position } from '@/geo/position';
 import type { Region } from '@/geo/regions';
 import type { Locale } from '@/i18n/locale';
 import type { TideCatalogue } from '@/tides/catalogue';
+import { findNearestPoints } from '@/tides/pointSearch';
 
 import { LEVEL_FIELDS, type Harbour } from '../harbour';
 import { createOwnEntry, createOwnRecord, type OwnHarbourIdentity } from '../ownFigures';
@@ -36,8 +38,9 @@ export function createFiguresFormSchema(
   return z.custom<FiguresFormValues>().transform((values, refinementContext) => {
     const reader = createFieldReader(refinementContext);
     const isOwn = isOwnHarbourForm(context.harbour);
-    const identity = isOwn ? readIdentity(values, context, reader) : null;
-    const datum = selectDatum(values.datum, findRegion(values.referencePointId, context));
+    const region = findRegion(values.position, context);
+    const identity = isOwn ? readIdentity(values, region, context.locale, reader) : null;
+    const datum = selectDatum(values.datum, region);
     const figures = {
       ...readFigures(values, { ...context, ...reader, datum }),
       referencePointId: isOwn ? undefined : (values.referencePointId ?? undefined),
@@ -49,29 +52,32 @@ export function createFiguresFormSchema(
   });
 }
 
-/** A harbour of the user's takes the region of its reference point. */
+/**
+ * A harbour of the user's takes its region, and so its time zone, from its position: its
+ * reference point may lie across a border.
+ */
 export function findRegion(
-  pointId: string | null,
+  position: Position | null,
   { harbour, catalogue }: Omit<FormContext, 'locale'>,
 ): Region | undefined {
   if (!isOwnHarbourForm(harbour)) return harbour?.region;
-  return pointId === null ? undefined : catalogue.getPoint(pointId)?.region;
+  return position ? findNearestPoints(catalogue.points, position, 1)[0]?.region : undefined;
 }
 
 function readIdentity(
   { name, type, position, referencePointId }: FiguresFormValues,
-  context: FormContext,
+  region: Region | undefined,
+  locale: Locale,
   { addError }: FieldReader,
 ): OwnHarbourIdentity | null {
-  const t = context.locale.i18n.getFixedT(null, 'figures');
+  const t = locale.i18n.getFixedT(null, 'figures');
   const cleanName = name.trim().replace(/\s+/g, ' ');
-  const region = findRegion(referencePointId, context);
   if (cleanName === '' || [...cleanName].length > MAX_NAME_LENGTH) {
     addError(['name'], t('identity.invalidName', { max: MAX_NAME_LENGTH }));
   }
   if (!position || !isOnChart(position)) addError(['position'], t('identity.noPosition'));
-  if (!region) addError(['referencePointId'], t('point.required'));
-  return position && region
+  if (referencePointId === null) addError(['referencePointId'], t('point.required'));
+  return position && region && referencePointId
     ? { name: cleanName, type, region, lat: position.lat, lon: position.lon, referencePointId }
     : null;
 }

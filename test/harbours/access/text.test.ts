@@ -54,10 +54,19 @@ test.each([
   ['locking 09:10', locking],
   ['Thu 08:00–09:00', createWindow('03T08:00', '04T09:00')],
   ['until Sat 03:10', createWindow(-Infinity, '05T03:10')],
+  ['Thu 19:00–00:30', createWindow('03T19:00', '04T00:30')],
+  ['23:57–05:10', createWindow('04T23:57', '05T05:10')],
   ['from 05:00', createWindow('04T05:00', Infinity)],
   ['Open 24 hours', createWindow(-Infinity, Infinity)],
 ])('a window reads "%s"', (expectedText, window) => {
   expect(describeWindow(locale, harbour, window, NOW_MS)).toBe(expectedText);
+});
+
+test('a lock that needs notice does not read as open', () => {
+  const state = { status: 'open', window: morning };
+  expect(describeState(locale, createHarbour({ noticeHours: 24 }), state, NOW_MS, 'headline')).toBe(
+    'On request until 09:51',
+  );
 });
 
 test('the neaping warning names the day on which the boat can leave', () => {

@@ -120,13 +120,10 @@ test('a new harbour reports every missing field at once', () => {
   ]);
 });
 
-test('a new harbour takes the region of its reference point', () => {
-  const changes = {
-    name: 'Creek',
-    position: { lat: 52.96, lon: 4.78 },
-    referencePointId: 'nl-den-helder',
-  };
-  expect(parseForm(changes, { harbour: null }).draft.timeZone).toBe('Europe/Amsterdam');
+test('a new harbour takes its time zone from its position, not from its reference point', () => {
+  const referencePointId = catalogue.points.find(({ region }) => region === 'channel_islands').id;
+  const changes = { name: 'Creek', position: { lat: 49.37, lon: -1.79 }, referencePointId };
+  expect(parseForm(changes, { harbour: null }).draft.timeZone).toBe('Europe/Paris');
 });
 
 test('saved figures come back unchanged from an untouched form', () => {

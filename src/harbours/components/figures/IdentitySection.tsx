@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-svg';
 
 import { CoastlineView } from '@/coastline/components/CoastlineView';
@@ -14,7 +15,7 @@ import { Section } from '@/ui/components/Section';
 import { TextField } from '@/ui/components/TextField';
 import { useColors } from '@/ui/hooks/useColors';
 import { useLayout } from '@/ui/hooks/useLayout';
-import { GUTTER } from '@/ui/theme/metrics';
+import { GUTTER, RADII } from '@/ui/theme/metrics';
 
 import { HARBOUR_TYPES } from '../../harbourSchema';
 import { PickerRow } from './PickerRow';
@@ -67,12 +68,13 @@ export function IdentitySection(): ReactElement {
           onChange={type.onChange}
         />
       </Section>
-      <PinDropSheet
-        isVisible={isPinSheetOpen}
-        initialPosition={position.value ?? devicePosition}
-        onConfirm={confirmPin}
-        onClose={() => setIsPinSheetOpen(false)}
-      />
+      {isPinSheetOpen && (
+        <PinDropSheet
+          initialPosition={position.value ?? devicePosition}
+          onConfirm={confirmPin}
+          onClose={() => setIsPinSheetOpen(false)}
+        />
+      )}
     </>
   );
 }
@@ -82,15 +84,25 @@ function PositionMap({ position }: { position: Position }): ReactElement {
   const { primary, surface } = useColors();
   const width = useLayout().screenWidth - 2 * GUTTER;
   return (
-    <CoastlineView
-      size={{ width, height: MAP_HEIGHT }}
-      viewport={createViewport(position, MAP_ZOOM)}
-      accessibilityLabel={t('identity.map')}
-    >
-      {(project) => {
-        const { x, y } = project(position);
-        return <Circle cx={x} cy={y} r={9} fill={primary} stroke={surface} strokeWidth={3} />;
-      }}
-    </CoastlineView>
+    <View style={styles.map}>
+      <CoastlineView
+        size={{ width, height: MAP_HEIGHT }}
+        viewport={createViewport(position, MAP_ZOOM)}
+        accessibilityLabel={t('identity.map')}
+      >
+        {(project) => {
+          const { x, y } = project(position);
+          return <Circle cx={x} cy={y} r={9} fill={primary} stroke={surface} strokeWidth={3} />;
+        }}
+      </CoastlineView>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  map: {
+    overflow: 'hidden',
+    borderBottomLeftRadius: RADII.group,
+    borderBottomRightRadius: RADII.group,
+  },
+});

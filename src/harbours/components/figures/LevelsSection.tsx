@@ -21,8 +21,8 @@ export function LevelsSection({ harbour }: { harbour: Harbour | null }): ReactEl
   const catalogue = useTideCatalogue();
   const { control } = useFiguresForm();
   const { field: datumField } = useController({ control, name: 'datum' });
-  const [type, pointId] = useWatch({ control, name: ['type', 'referencePointId'] });
-  const region = findRegion(pointId, { harbour, catalogue });
+  const [type, position] = useWatch({ control, name: ['type', 'position'] });
+  const region = findRegion(position, { harbour, catalogue });
   const datums = listDatums(region);
   const datum = selectDatum(datumField.value, region);
 

@@ -22,8 +22,8 @@ export function RuleSection({ harbour }: { harbour: Harbour | null }): ReactElem
   const getPointName = usePointNames();
   const { control } = useFiguresForm();
   const { field: choice } = useController({ control, name: 'ruleChoice' });
-  const [datumChoice, pointId] = useWatch({ control, name: ['datum', 'referencePointId'] });
-  const datum = selectDatum(datumChoice, findRegion(pointId, { harbour, catalogue }));
+  const [datumChoice, position] = useWatch({ control, name: ['datum', 'position'] });
+  const datum = selectDatum(datumChoice, findRegion(position, { harbour, catalogue }));
   const { lengthUnit } = locale.formatter;
   const recordedRule = harbour
     ? describeRecordedValue(locale, harbour, 'tideRule', getPointName)

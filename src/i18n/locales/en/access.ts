@@ -2,12 +2,14 @@ export const access = {
   type: { lock: 'Lock', gate: 'Gate', sill: 'Sill', drying: 'Drying' },
   closedAllDay: 'Closed all day',
   state: {
+    onRequest: 'on request',
     alwaysOpen: 'open 24 hours',
     closed: 'closed',
     closedToBoat: 'closed to your boat',
     noTimes: 'no times',
   },
   exact: {
+    onRequestUntil: 'on request until {{time}}',
     openUntil: 'open until {{time}}',
     until: 'until {{time}}',
     from: 'from {{time}}',
@@ -17,6 +19,7 @@ export const access = {
     nextLocking: 'next locking {{time}}',
   },
   approximate: {
+    onRequestUntil: 'on request until about {{time}}',
     openUntil: 'open until about {{time}}',
     until: 'until about {{time}}',
     from: 'from about {{time}}',

@@ -5,12 +5,14 @@ export const access: Translation<typeof english> = {
   type: { lock: 'Écluse', gate: 'Porte', sill: 'Seuil', drying: 'Échouage' },
   closedAllDay: 'Fermé toute la journée',
   state: {
+    onRequest: 'sur demande',
     alwaysOpen: 'ouvert 24\u00a0h/24',
     closed: 'fermé',
     closedToBoat: 'fermé à votre bateau',
     noTimes: 'sans horaires',
   },
   exact: {
+    onRequestUntil: 'sur demande jusqu’à {{time}}',
     openUntil: 'ouvert jusqu’à {{time}}',
     until: 'jusqu’à {{time}}',
     from: 'dès {{time}}',
@@ -20,6 +22,7 @@ export const access: Translation<typeof english> = {
     nextLocking: 'prochain sas {{time}}',
   },
   approximate: {
+    onRequestUntil: 'sur demande jusque vers {{time}}',
     openUntil: 'ouvert jusque vers {{time}}',
     until: 'jusque vers {{time}}',
     from: 'dès {{time}} env.',

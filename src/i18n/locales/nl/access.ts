@@ -5,12 +5,14 @@ export const access: Translation<typeof english> = {
   type: { lock: 'Sluis', gate: 'Deur', sill: 'Drempel', drying: 'Droogvallend' },
   closedAllDay: 'Hele dag gesloten',
   state: {
+    onRequest: 'op verzoek',
     alwaysOpen: 'dag en nacht open',
     closed: 'gesloten',
     closedToBoat: 'gesloten voor je boot',
     noTimes: 'geen tijden',
   },
   exact: {
+    onRequestUntil: 'op verzoek tot {{time}}',
     openUntil: 'open tot {{time}}',
     until: 'tot {{time}}',
     from: 'vanaf {{time}}',
@@ -20,6 +22,7 @@ export const access: Translation<typeof english> = {
     nextLocking: 'volgende schutting {{time}}',
   },
   approximate: {
+    onRequestUntil: 'op verzoek tot ca. {{time}}',
     openUntil: 'open tot ca. {{time}}',
     until: 'tot ca. {{time}}',
     from: 'vanaf ca. {{time}}',
