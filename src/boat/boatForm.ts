@@ -41,6 +41,7 @@ export function convertBoatFormValues(
 ): BoatFormValues {
   function convertText(text: string): string {
     const value = parseDecimal(text);
+    // Rounding up would add a centimetre on each switch there and back.
     return value === null
       ? text
       : formatter.formatLengthInput(convertToMetres(value, sourceUnit), 'nearest');

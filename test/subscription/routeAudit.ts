@@ -18,6 +18,13 @@ const ANCHORAGE_ID = '5b0e7f0a-3c55-4d6b-9a53-0f6c1d2e8a41';
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const HARBOUR_IDS = ['dahouet', 'binic', 'erquy', 'morlaix', 'plouer-sur-rance'];
 
+const FIXTURE_CALENDAR = {
+  harbourId: 'binic',
+  firstDate: '2027-06-04',
+  lastDate: '2027-06-04',
+  entries: [{ date: '2027-06-04', openMin: 1050, closeMin: 1170 }],
+};
+
 /** Routes that need parameters to show content. Every other route is opened at its own path. */
 const URLS_BY_ROUTE = {
   '/': ['/', '/?harbour=dahouet'],
@@ -25,7 +32,7 @@ const URLS_BY_ROUTE = {
   '/anchorage/[id]': [`/anchorage/${ANCHORAGE_ID}`],
   '/anchorage-edit': [`/anchorage-edit?id=${ANCHORAGE_ID}`, '/anchorage-edit?lat=48.6&lon=-2.6'],
   '/harbour/[id]': HARBOUR_IDS.map((id) => `/harbour/${id}`),
-  '/harbour-figures': ['/harbour-figures?id=dahouet&date=2027-06-04'],
+  '/harbour-figures': ['/harbour-figures?id=binic&date=2027-06-04'],
   '/passage': ['/passage', '/passage?from=dahouet&to=binic'],
 };
 
@@ -48,7 +55,10 @@ export async function visitRoutes(urls, options) {
   jest.useRealTimers();
   // The shared setup sizes the window in `beforeEach`, which runs after `beforeAll`.
   Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
-  const services = await createTestServices(options);
+  const services = await createTestServices({
+    ...options,
+    files: { ...options.files, 'calendars.json': () => [FIXTURE_CALENDAR] },
+  });
   services.clock.setTimeMs(Date.parse(DEFAULT_TIME));
   await seedUserData(services);
   const app = await renderApp({ services });
