@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { predictReducedHeight } from '@/tides/allowance';
-import { findTideState } from '@/tides/extremes';
 import { useLayout } from '@/ui/hooks/useLayout';
 import { GUTTER } from '@/ui/theme/metrics';
 
+import { computeCrossSectionState } from '../../page/crossSectionState';
 import type { HarbourContext } from '../../page/harbourContext';
 import { CrossSectionFrame } from './CrossSectionFrame';
 import { PassingScene } from './PassingScene';
@@ -16,28 +15,18 @@ interface TideCrossSectionProps {
   readonly timeMs: number;
 }
 
-/** Windows are rounded inward, so the minute before one can lack less than this. */
-const MIN_SHORTFALL_M = 0.01;
-
 /** The boat and the water at `timeMs`. The boat is over the sill only while it may pass. */
 export function TideCrossSection({ context, timeMs }: TideCrossSectionProps): ReactElement | null {
   const { t } = useTranslation('harbours');
   const width = useLayout().screenWidth - 2 * GUTTER;
-  const { locale, calculator, harbour, tide } = context;
-  const level = harbour.governingLevel;
-  if (!level || !tide) return null;
+  const state = computeCrossSectionState(context, timeMs);
+  if (!state) return null;
 
-  const { formatLength, formatTime } = locale.formatter;
-  const { boat } = calculator;
-  const state = calculator.getState(harbour, timeMs);
-  const heightM = predictReducedHeight(tide.model, timeMs, tide.allowance);
-  const depthM = heightM - level.levelM;
-  const missingM = boat.draughtM + boat.marginM - depthM;
-  const isShort = missingM > 0 || (state.status === 'closed' && state.reason === 'depth');
-  const shortfallM = isShort ? Math.max(missingM, MIN_SHORTFALL_M) : null;
-  const isPassing = state.status === 'open' && !isShort;
-  const direction = findTideState(tide.model, timeMs).isRising ? 'rising' : 'falling';
-  const title = t('section.at', { time: formatTime(timeMs, harbour.timeZone) });
+  const { level, heightM, isRising, depthM, shortfallM, isPassing } = state;
+  const { formatLength, formatTime } = context.locale.formatter;
+  const { boat } = context.calculator;
+  const direction = isRising ? 'rising' : 'falling';
+  const title = t('section.at', { time: formatTime(timeMs, context.harbour.timeZone) });
   const height = formatLength(heightM, 'down');
 
   const blockedText =
@@ -51,7 +40,7 @@ export function TideCrossSection({ context, timeMs }: TideCrossSectionProps): Re
     <CrossSectionFrame
       width={width}
       title={title}
-      subtitle={`${t('section.tide', { height })} ${direction === 'rising' ? '↑' : '↓'}`}
+      subtitle={`${t('section.tide', { height })} ${isRising ? '↑' : '↓'}`}
       accessibilityLabel={`${title}. ${t(`section.spoken.${direction}`, { height })} ${outcomeText}`}
     >
       {isPassing ? (

@@ -5,6 +5,7 @@ import { G, Rect } from 'react-native-svg';
 import { useFormatter } from '@/i18n/hooks/useLocale';
 import { BoatDrawing } from '@/ui/drawings/BoatDrawing';
 import { DashedLine } from '@/ui/drawings/DashedLine';
+import { DIMENSION_LABEL_HEIGHTS } from '@/ui/drawings/DimensionLabel';
 import { StatusPinShape } from '@/ui/drawings/StatusPin';
 import { WaterBody } from '@/ui/drawings/WaterBody';
 import { useColors } from '@/ui/hooks/useColors';
@@ -51,6 +52,8 @@ export function WaitingScene({
     ? Math.max(dimensionX - SILL_WIDTH, keelClearX)
     : dimensionX + DRY_LEVEL_OFFSET;
   const sillRight = isCovered ? dimensionX + 2 : width - 10;
+  const isLabelOnBank =
+    level.kind !== 'sill' && levelY - waterlineY < DIMENSION_LABEL_HEIGHTS.regular + 4;
   const dimensions: Dimension[] = [];
   if (shortfallM !== null) {
     dimensions.push({
@@ -70,7 +73,9 @@ export function WaitingScene({
     dimensions.push({
       topY: waterlineY,
       bottomY: levelY,
-      labelY: Math.max((waterlineY + levelY) / 2, waterlineY + SURFACE_CLEARANCE),
+      labelY: isLabelOnBank
+        ? levelY + SURFACE_CLEARANCE
+        : Math.max((waterlineY + levelY) / 2, waterlineY + SURFACE_CLEARANCE),
       value: formatLength(depthM, 'down'),
       caption: t(`overLevel.${level.kind}`),
       color: colors.textPrimary,

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDraughtM, type DraughtChoice } from '@/boat/boat';
+import type { DraughtChoice } from '@/boat/boat';
 import { useBoat } from '@/boat/hooks/useBoat';
 import { useLocale } from '@/i18n/hooks/useLocale';
 import { GatedContent } from '@/subscription/components/GatedContent';
@@ -17,6 +17,7 @@ import type { Harbour } from '../../harbour';
 import { useHarbour } from '../../hooks/useHarbours';
 import type { HarbourDay } from '../../page/harbourDay';
 import { describeHarbour } from '../../page/harbourText';
+import { useBoatClearance } from '../../page/useBoatClearance';
 import { useHarbourDay } from '../../page/useHarbourDay';
 import { RequiredCrossSection } from '../crossSection/RequiredCrossSection';
 import { TideCrossSection } from '../crossSection/TideCrossSection';
@@ -69,7 +70,7 @@ export function HarbourScreen({ harbourId, ...pageProps }: HarbourScreenProps): 
 function HarbourPage({ harbour, initialDate, renderWindowAction }: HarbourPageProps): ReactElement {
   const { t } = useTranslation('harbours');
   const locale = useLocale();
-  const boat = useBoat();
+  const { boardUpDraughtM } = useBoat();
   const today = getLocalDate(useNowMs(), harbour.timeZone);
   // Null follows the clock, so a page left open overnight moves on to the new day.
   const [selectedDate, setSelectedDate] = useState(
@@ -79,8 +80,8 @@ function HarbourPage({ harbour, initialDate, renderWindowAction }: HarbourPagePr
   );
   const [scrubbedMs, setScrubbedMs] = useState<number | null>(null);
   const [isBoardUp, setIsBoardUp] = useState(false);
-  const choice: DraughtChoice = isBoardUp && boat.boardUpDraughtM !== null ? 'board' : 'keel';
-  const clearance = { draughtM: getDraughtM(boat, choice), marginM: boat.marginM };
+  const choice: DraughtChoice = isBoardUp && boardUpDraughtM !== null ? 'board' : 'keel';
+  const clearance = useBoatClearance(choice);
   const date = selectedDate ?? today;
   const gatedDay = useHarbourDay(harbour, choice, date);
   const day = gatedDay.status === 'ready' ? gatedDay.value : null;

@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginHorizontal: -AXIS_LABEL_WIDTH / 2,
   },
-  axisLabel: { width: AXIS_LABEL_WIDTH },
+  axisLabel: { minWidth: AXIS_LABEL_WIDTH },
   bar: { flex: 1 },
 });

@@ -61,6 +61,8 @@ const SEABED_STRIP_HEIGHT = 42;
 const TICK_STEP_HOURS = 6;
 const TICK_HALF_WIDTH = 26;
 const BAR_HEIGHT = 5;
+/** A taller aground band is a tint, since solid amber would dominate the card. */
+const MAX_SOLID_BAND_HEIGHT = 30;
 /** A length has a no-break space, so it stays whole. */
 const LAST_SPACE_PATTERN = / (?=[^ ]*$)/;
 
@@ -162,7 +164,9 @@ function StaticLayers({
         y={floatY}
         width={width}
         height={seabedY - floatY}
-        fill={colors.warningFill}
+        fill={
+          seabedY - floatY > MAX_SOLID_BAND_HEIGHT ? colors.warningContainer : colors.warningFill
+        }
         clipPath={`url(#${clipId})`}
       />
       <DashedLine startX={0} endX={width} y={floatY} color={colors.warningFill} />
