@@ -10,7 +10,7 @@ export interface Row {
   readonly cells: readonly string[];
 }
 
-export interface Columns {
+interface Columns {
   readonly dateIndex: number;
   /** One pair for each tide of a row. `closeIndex` is absent in a list of lockings. */
   readonly pairs: readonly { readonly openIndex: number; readonly closeIndex?: number }[];

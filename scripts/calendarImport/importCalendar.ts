@@ -11,7 +11,7 @@ import { readReferencePoints } from '../data/readReferencePoints';
 import { findMissingDateWarnings, findRuleWarnings } from './findWarnings';
 import { parseCalendar } from './parseCalendar';
 
-export interface ImportOptions {
+interface ImportOptions {
   readonly harbourId: string;
   readonly filePath: string;
   readonly isDryRun: boolean;
@@ -19,7 +19,7 @@ export interface ImportOptions {
   readonly dataDirectory?: string;
 }
 
-export interface ImportResult {
+interface ImportResult {
   readonly output: string;
   readonly warnings: readonly string[];
 }

@@ -12,7 +12,7 @@ export interface ParsedEntry extends ScheduleEntry {
   readonly lineNumber: number;
 }
 
-export interface ParsedCalendar {
+interface ParsedCalendar {
   /** Every date that has a row, closed ones included, in order. */
   readonly dates: readonly LocalDate[];
   /** In time order. */

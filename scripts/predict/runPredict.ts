@@ -12,7 +12,7 @@ import { loadHarbours } from '../data/loadHarbours';
 import { readReferencePoints } from '../data/readReferencePoints';
 import { parseDate, parseDayCount, parseLengthM, readArguments, USAGE } from './arguments';
 
-export interface PredictOutput {
+interface PredictOutput {
   readonly csv: string;
   /** Why the table is empty, for stderr. */
   readonly warning?: string;

@@ -18,7 +18,7 @@ export interface DatumReference {
   readonly napAboveDatumM?: number | null;
 }
 
-export interface HarbourInputs {
+interface HarbourInputs {
   readonly record: HarbourRecord;
   readonly origin?: Harbour['origin'];
   readonly calendar?: HarbourCalendar | null;

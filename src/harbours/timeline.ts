@@ -16,7 +16,7 @@ const CONTINUOUS_FOLLOWED_DAY_COUNT = 1;
 /** A window joined from two parts takes the less certain basis. */
 const BASIS_CERTAINTY: Record<WindowBasis, number> = { rule: 0, level: 1, calendar: 2 };
 
-export type WindowSet = 'windows' | 'openings';
+type WindowSet = 'windows' | 'openings';
 
 /** One harbour's days, each computed on first use, joined into whole windows. */
 export interface Timeline {

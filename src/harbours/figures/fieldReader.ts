@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-export type FieldPath = (string | number)[];
+type FieldPath = (string | number)[];
 
 /** Reads fields one by one, so that every error of a form is shown at once. */
 export interface FieldReader {

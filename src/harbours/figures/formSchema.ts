@@ -15,7 +15,7 @@ import { createFieldReader, type FieldReader } from './fieldReader';
 import { isOwnHarbourForm, selectDatum, type FiguresFormValues } from './formValues';
 import { readFigures } from './readFigures';
 
-export interface FormContext {
+interface FormContext {
   readonly locale: Locale;
   readonly catalogue: TideCatalogue;
   /** Null for a new harbour. */

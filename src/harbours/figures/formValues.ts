@@ -11,7 +11,7 @@ import { listRuleLevels } from '../rules/ruleTraits';
 
 export const RULE_CHOICES = ['recorded', 'gateHeights', 'highWaterOffsets'] as const;
 
-export interface EntryValues {
+interface EntryValues {
   date: LocalDate;
   open: string;
   close: string;

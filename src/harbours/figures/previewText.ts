@@ -7,7 +7,7 @@ import { describeReason, describeState, describeWindow } from '../accessText';
 import type { AccessWindow } from '../accessWindow';
 import type { Harbour } from '../harbour';
 
-export interface PreviewText {
+interface PreviewText {
   readonly headline: string;
   readonly detail: string;
 }

@@ -23,7 +23,7 @@ export interface TideConditions {
   readonly allowance: LowWaterAllowance | null;
 }
 
-export interface RuleScope extends TideConditions {
+interface RuleScope extends TideConditions {
   readonly harbour: Harbour;
   /** A rule's intervals are exact within this period and may extend beyond it. */
   readonly period: Interval;
@@ -37,7 +37,7 @@ export interface Constraint {
   readonly intervals: readonly Interval[];
 }
 
-export interface RuleOutcome {
+interface RuleOutcome {
   readonly intervals: Interval[];
   readonly constraints: Constraint[];
 }

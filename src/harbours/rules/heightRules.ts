@@ -6,7 +6,7 @@ import { MS_PER_HOUR } from '@/time/durations';
 import { hasOverlap, intersectIntervals, mergeIntervals, type Interval } from '@/time/intervals';
 
 import { selectTier } from './coefficientTiers';
-import { findTides } from './highWaterRules';
+import { listTides } from './highWaterRules';
 import type { RuleOfKind } from './ruleSchema';
 
 type GateHeights = Pick<RuleOfKind<'gateHeights'>, 'openLevel' | 'closeLevel'>;
@@ -30,16 +30,17 @@ export function findGateWindows(
 
   const tiers = rule.byCoefficient;
   if (!tiers) return findWindows(rule);
+  const tides = listTides(model, period).filter((tide) => hasOverlap(tide, period));
+  const tideTiers = tides.map(({ highWater }) =>
+    selectTier<GateHeights>(rule, tiers, computeCoefficient(highWater)),
+  );
   return mergeIntervals(
-    [rule, ...tiers].flatMap((heights) => {
-      const tides = findTides(
-        model,
-        period,
-        (highWater) =>
-          selectTier<GateHeights>(rule, tiers, computeCoefficient(highWater)) === heights,
-      );
-      return tides.length > 0 ? intersectIntervals(findWindows(heights), tides) : [];
-    }),
+    [...new Set(tideTiers)].flatMap((heights) =>
+      intersectIntervals(
+        findWindows(heights),
+        tides.filter((_, index) => tideTiers[index] === heights),
+      ),
+    ),
   );
 }
 

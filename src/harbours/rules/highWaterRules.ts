@@ -1,7 +1,7 @@
 import { computeCoefficient } from '@/tides/coefficient';
-import { findCycleExtreme, findTideExtremes, type TideExtreme } from '@/tides/extremes';
+import { findTideExtremes, type TideExtreme } from '@/tides/extremes';
 import type { TideModel } from '@/tides/tideModel';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '@/time/durations';
+import { floorToMinute, MS_PER_HOUR, MS_PER_MINUTE } from '@/time/durations';
 import { mergeIntervals, roundIntervalsInward, type Interval } from '@/time/intervals';
 import { getWallMinute } from '@/time/zones';
 
@@ -10,8 +10,12 @@ import { selectTier } from './coefficientTiers';
 import { createLockingMinute } from './lockings';
 import type { RuleOfKind } from './ruleSchema';
 
-/** The longest flood or ebb, and the longest time between the peaks of a double high water. */
-const MAX_HALF_CYCLE_MS = 10 * MS_PER_HOUR;
+interface Tide extends Interval {
+  readonly highWater: TideExtreme;
+}
+
+/** The longest time between two low waters, and between the peaks of a double high water. */
+const MAX_CYCLE_MS = 17 * MS_PER_HOUR;
 const MAX_PEAK_SPREAD_MS = 5 * MS_PER_HOUR;
 
 /** A double high water gives the overlap of the windows from both of its peaks. */
@@ -60,7 +64,9 @@ export function findTidesFromCoefficient(
   model: TideModel,
   period: Interval,
 ): Interval[] {
-  return findTides(model, period, (highWater) => computeCoefficient(highWater) >= minCoefficient);
+  return mergeIntervals(
+    listTides(model, period).filter((tide) => computeCoefficient(tide.highWater) >= minCoefficient),
+  );
 }
 
 export function findTidesWithinHours(
@@ -70,28 +76,27 @@ export function findTidesWithinHours(
   timeZone: string,
 ): Interval[] {
   const [startMin, endMin] = hours.map(getRuleMinute);
-  return findTides(model, period, ({ firstPeakMs, lastPeakMs }) =>
-    [firstPeakMs, lastPeakMs]
+  const tides = listTides(model, period).filter(({ highWater }) =>
+    [highWater.firstPeakMs, highWater.lastPeakMs]
       .map((peakMs) => getWallMinute(peakMs, timeZone))
       .every((wallMinute) => wallMinute >= startMin && wallMinute < endMin),
   );
+  return mergeIntervals(tides);
 }
 
-/** Returns the tides, each from low water to low water, whose high water is accepted. */
-export function findTides(
-  model: TideModel,
-  period: Interval,
-  isAccepted: (highWater: TideExtreme) => boolean,
-): Interval[] {
-  const highWaters = findHighWaters(model, {
-    startMs: period.startMs - MAX_HALF_CYCLE_MS,
-    endMs: period.endMs + MAX_HALF_CYCLE_MS,
+/** Returns adjoining tides that cover `period`, each from low water to low water. */
+export function listTides(model: TideModel, period: Interval): Tide[] {
+  const extremes = findTideExtremes(model, {
+    startMs: period.startMs - MAX_CYCLE_MS,
+    endMs: period.endMs + MAX_CYCLE_MS,
   });
-  const tides = highWaters.filter(isAccepted).map(({ cycleIndex }) => ({
-    startMs: findCycleExtreme(model, cycleIndex - 1, 'low').timeMs,
-    endMs: findCycleExtreme(model, cycleIndex, 'low').timeMs,
-  }));
-  return roundIntervalsInward(mergeIntervals(tides));
+  return extremes.slice(1, -1).flatMap((highWater, index) => {
+    if (highWater.kind !== 'high') return [];
+    const [startMs, endMs] = [extremes[index], extremes[index + 2]].map(({ timeMs }) =>
+      floorToMinute(timeMs),
+    );
+    return { startMs, endMs, highWater };
+  });
 }
 
 function findHighWaters(model: TideModel, period: Interval): TideExtreme[] {

@@ -45,6 +45,10 @@ export function createHarbour(fields = {}, { calendar, figures, berthOffsetM } =
   return resolveHarbour({ ...inputs, ownEntry, berthOffsetM }, catalogue.getPoint);
 }
 
+export function createRuleHarbour(...rules) {
+  return createHarbour({ rules });
+}
+
 export function createCalculator({ draughtM = 1.5, marginM = 0.5, allowance = null } = {}) {
   return createAccessCalculator({ boat: { draughtM, marginM }, catalogue, allowance });
 }
