@@ -46,6 +46,7 @@ const androidWidgets: WithAndroidWidgetsParams = {
       targetCellWidth: 4,
       targetCellHeight: 2,
       resizeMode: 'horizontal|vertical',
+      previewImage: './assets/images/widget-preview.png',
       // The platform's shortest period. It backs up the alarm set by modules/widget-bridge.
       updatePeriodMillis: 30 * 60 * 1000,
     },

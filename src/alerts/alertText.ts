@@ -1,10 +1,11 @@
 import { describeWindow } from '@/harbours/accessText';
+import type { Harbour } from '@/harbours/harbour';
 import type { Locale } from '@/i18n/locale';
 import { getReductionM } from '@/tides/allowance';
 import { MINUTES_PER_HOUR } from '@/time/durations';
 import { getLocalDate } from '@/time/zones';
 
-import type { Alert } from './alert';
+import type { Alert, EventKind } from './alert';
 import type { AlertEvent, EventContext, EventSource } from './eventSource';
 
 export interface AlertText {
@@ -16,11 +17,11 @@ export interface TextContext extends EventContext {
   readonly locale: Locale;
 }
 
-const END_KINDS = {
+const END_KINDS: Partial<Record<EventKind, EventKind>> = {
   opening: 'closing',
   touch: 'refloat',
   firstDeparture: 'lastDeparture',
-} as const;
+};
 
 /** "09:51", "about 09:51" or "Sat 09:51", as read at `referenceMs`. */
 export function describeEventTime(
@@ -49,15 +50,19 @@ export function describeEvent(
   deliveryMs: number,
   context: TextContext,
 ): AlertText {
-  const { locale, allowance } = context;
+  const { locale, allowance, harboursById } = context;
   const t = locale.i18n.getFixedT(null, 'alerts');
   const time = describeEventTime(event, source.timeZone, deliveryMs, locale);
   const duration = locale.formatter.formatDuration(event.timeMs - deliveryMs);
   const reductionM = getReductionM(allowance, event.timeMs);
   const reduction = locale.formatter.formatExactLength(reductionM, 'up');
+  const { subject } = alert;
+  const harbour = subject.kind === 'harbour' ? harboursById.get(subject.harbourId) : undefined;
   const sentences = [
     t(`notification.body.${event.kind}`, { time }),
-    describeFollowUp(alert, event, source, deliveryMs, context),
+    describeIntervalEnd(event, source.timeZone, deliveryMs, locale),
+    harbour && describeNextWindow(harbour, event, deliveryMs, context),
+    harbour?.noticeHours && locale.i18n.getFixedT(null, 'access')('rule.onRequest'),
     reductionM > 0 && t('notification.allowance', { reduction }),
   ];
   return {
@@ -85,30 +90,35 @@ export function describeLockedAlert(alert: Alert, locale: Locale): AlertText {
   };
 }
 
-/** What comes next: the end of the interval that starts, or the window after the one that ends. */
-function describeFollowUp(
-  { subject }: Alert,
+/** After an event that starts an interval, says when that interval ends. */
+function describeIntervalEnd(
   { kind, interval, isApproximate }: AlertEvent,
-  source: EventSource,
+  timeZone: string,
   deliveryMs: number,
-  { locale, harboursById, calculator }: TextContext,
+  locale: Locale,
 ): string | null {
-  const t = locale.i18n.getFixedT(null, 'alerts');
-  if (kind === 'opening' || kind === 'touch' || kind === 'firstDeparture') {
-    if (interval.endMs === Infinity) return null;
-    const end = { timeMs: interval.endMs, isApproximate };
-    const time = describeEventTime(end, source.timeZone, deliveryMs, locale);
-    return t(`notification.body.${END_KINDS[kind]}`, { time });
-  }
+  const endKind = END_KINDS[kind];
+  if (endKind === undefined || interval.endMs === Infinity) return null;
+  const end = { timeMs: interval.endMs, isApproximate };
+  const time = describeEventTime(end, timeZone, deliveryMs, locale);
+  return locale.i18n.getFixedT(null, 'alerts')(`notification.body.${endKind}`, { time });
+}
 
-  const harbour = subject.kind === 'harbour' && harboursById.get(subject.harbourId);
-  if (!harbour) return null;
-  const state = calculator.getState(harbour, interval.endMs);
+/** After a closing or a locking, says when the next chance is. */
+function describeNextWindow(
+  harbour: Harbour,
+  event: AlertEvent,
+  deliveryMs: number,
+  { locale, calculator }: TextContext,
+): string | null {
+  const state = calculator.getState(harbour, event.timeMs);
   if (state.status !== 'closed' || state.nextWindow === null) return null;
   const { nextWindow } = state;
   const nextDate = getLocalDate(nextWindow.startMs, harbour.timeZone);
-  const isSameDate = nextDate === getLocalDate(deliveryMs, harbour.timeZone);
-  const window = describeWindow(locale, harbour, nextWindow, nextWindow.startMs);
-  const date = locale.formatter.formatDate(nextDate, 'short');
-  return t('notification.nextWindow', { window: isSameDate ? window : `${date}, ${window}` });
+  const times = describeWindow(locale, harbour, nextWindow, nextWindow.startMs);
+  const window =
+    nextDate === getLocalDate(deliveryMs, harbour.timeZone)
+      ? times
+      : `${locale.formatter.formatDate(nextDate, 'short')}, ${times}`;
+  return locale.i18n.getFixedT(null, 'alerts')('notification.nextWindow', { window });
 }

@@ -1,4 +1,4 @@
-import { describeState } from '@/harbours/accessText';
+import { describeState, type StateTextStyle } from '@/harbours/accessText';
 import type { AccessState, AccessWindow } from '@/harbours/accessWindow';
 import type { Harbour } from '@/harbours/harbour';
 import type { Locale } from '@/i18n/locale';
@@ -13,6 +13,10 @@ export interface PhraseTable {
   getPhraseIndex(harbour: Harbour, state: AccessState, endMs: number): number;
 }
 
+/** Selects the wording for another day ("Opens", not "Opens at"), which also suits the same day. */
+const DISTANT_REFERENCE_MS = 0;
+const PLACEHOLDER = '%@';
+
 export function createPhraseTable(locale: Locale): PhraseTable {
   const phrases: Phrase[] = [];
   const indexesByKey = new Map<string, number>();
@@ -25,7 +29,7 @@ export function createPhraseTable(locale: Locale): PhraseTable {
     const variant = window
       ? `${window.basis} ${window.isLocking}`
       : 'reason' in state && state.reason;
-    const key = `${state.status} ${variant} ${timeOffsetMin}`;
+    const key = `${harbour.id} ${state.status} ${variant} ${timeOffsetMin}`;
 
     let index = indexesByKey.get(key);
     if (index === undefined) {
@@ -45,19 +49,27 @@ function createPhrase(
   timeOffsetMin: number | null,
 ): Phrase {
   const t = locale.i18n.getFixedT(null, 'widgets');
-  // The harbour page's own phrases, without the time that ends them in every language.
-  const timelessLocale = { ...locale, formatter: { ...locale.formatter, formatDayTime: () => '' } };
-  const shortLabel = describeState(timelessLocale, harbour, state, 0, 'row').trim();
+  // The harbour page's own phrases. The time ends them in every language, and is left to the reader.
+  const formatter = { ...locale.formatter, formatDayTime: () => PLACEHOLDER };
+  const getTemplate = (style: StateTextStyle): string =>
+    describeState({ ...locale, formatter }, harbour, state, DISTANT_REFERENCE_MS, style);
+  const label = getTemplate('headline').replace(PLACEHOLDER, '').trim();
+  const rowTemplate = getTemplate('row');
+  // A row's "On request" omits the time, so it would misread with one appended.
+  const omitsTime = timeOffsetMin !== null && !rowTemplate.includes(PLACEHOLDER);
+  const shortLabel = omitsTime ? label : rowTemplate.replace(PLACEHOLDER, '').trim();
   const isClosingTime =
     state.status === 'open' && !state.window.isLocking && timeOffsetMin !== null;
   const closingLabel = t(getWindow(state)?.basis === 'rule' ? 'closesAbout' : 'closes');
   return {
     status: state.status,
-    label: describeState(timelessLocale, harbour, state, 0, 'headline').trim(),
+    label,
     shortLabel,
     closingLabel: isClosingTime ? closingLabel : shortLabel,
     timeOffsetMin,
-    countdownTemplate: t(isClosingTime ? 'countdown.left' : 'countdown.in', { duration: '%@' }),
+    countdownTemplate: t(isClosingTime ? 'countdown.left' : 'countdown.in', {
+      duration: PLACEHOLDER,
+    }),
   };
 }
 

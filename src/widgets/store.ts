@@ -15,6 +15,7 @@ import { MS_PER_DAY, MS_PER_SECOND } from '@/time/durations';
 
 import { buildWidgetSnapshot, FULL_DURATION_MS, type SnapshotInputs } from './buildWidgetSnapshot';
 import type { WidgetSnapshot } from './snapshot';
+import { createBuild, type Build } from './snapshotBuild';
 
 export type SnapshotState =
   | { readonly status: 'loading' }
@@ -107,31 +108,6 @@ export async function createSnapshotStore(
         unsubscribe();
         build?.cancel();
       };
-    },
-  };
-}
-
-interface Build {
-  readonly inputs: SnapshotInputs | null;
-  readonly nowMs: number;
-  /** Never resolves once the build is cancelled, which abandons the code that awaits it. */
-  waitFor(delayMs: number): Promise<void>;
-  cancel(): void;
-}
-
-function createBuild(inputs: SnapshotInputs | null, nowMs: number): Build {
-  let isCancelled = false;
-  let timeout: ReturnType<typeof setTimeout> | undefined;
-  return {
-    inputs,
-    nowMs,
-    waitFor: (delayMs) =>
-      new Promise((resolve) => {
-        if (!isCancelled) timeout = setTimeout(resolve, delayMs);
-      }),
-    cancel() {
-      isCancelled = true;
-      clearTimeout(timeout);
     },
   };
 }

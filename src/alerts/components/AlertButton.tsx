@@ -16,7 +16,7 @@ import { createEventSource } from '../eventSource';
 import { useAlertStore } from '../hooks/useAlertStore';
 import { AlertForm } from './AlertForm';
 
-export interface AlertButtonProps {
+interface AlertButtonProps {
   readonly target: AlertTarget;
   /** `icon` is a 44 pt bell for a row or header; `labelled` is a full-width button. */
   readonly appearance?: 'icon' | 'labelled';

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useObservable } from '@/storage/hooks/useObservable';
 import { ExpiryNotice } from '@/subscription/components/ExpiryNotice';
+import { SubscribePrompt } from '@/subscription/components/SubscribePrompt';
+import { useEntitlement } from '@/subscription/hooks/useEntitlement';
 import { useNowMs } from '@/time/hooks/useClock';
 import { PageScreen } from '@/ui/components/PageScreen';
 import { Section } from '@/ui/components/Section';
@@ -19,6 +21,7 @@ export function AlertsScreen(): ReactElement {
   const alerts = useObservable(useAlertStore().alerts)
     .filter(({ eventMs }) => eventMs > nowMs)
     .sort((first, second) => first.eventMs - second.eventMs);
+  const isLocked = useEntitlement()?.state === 'expired';
   return (
     <PageScreen title={t('list.title')}>
       {/* An alert can only have been saved with the permission granted. */}
@@ -33,6 +36,7 @@ export function AlertsScreen(): ReactElement {
       ) : (
         <>
           <ExpiryNotice />
+          {isLocked && <SubscribePrompt variant="card" />}
           <Section footer={t('list.footer')}>
             {alerts.map((alert) => (
               <AlertRow key={alert.id} alert={alert} />

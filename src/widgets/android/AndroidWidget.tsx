@@ -4,6 +4,7 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, SvgWidget, TextWidget, type HexColor } from 'react-native-android-widget';
 
+import { estimateTextWidth } from '@/ui/drawings/labelLayout';
 import type { ColorName, Colors } from '@/ui/theme/colors';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { FONT_FAMILIES } from '@/ui/theme/typography';
@@ -27,6 +28,9 @@ const ROW_HEIGHT = 38;
 /** The height of the three lines above a single harbour's curve, with their padding. */
 const HEADER_HEIGHT = 98;
 const MIN_CURVE_HEIGHT = 32;
+const MIN_FONT_SIZE = 11;
+/** Bold text is wider than its estimate, and a truncated time is useless. */
+const WIDTH_SAFETY_FACTOR = 1.08;
 const MIN_LIST_WIDTH = 250;
 const FILL = { width: 'match_parent', height: 'match_parent' } as const;
 
@@ -61,18 +65,18 @@ function SingleHarbour({ row, size, colors }: LayoutProps & { row: WidgetRow }):
   const { icon, label, color } = getAppearance(row, row.phrase.label);
   const curveSize = { width: size.width, height: size.height - HEADER_HEIGHT };
   const time = row.timeText ?? '';
-  // A digit is about 0.62 em wide, and a day or zone can double the length of the time.
-  const timeFontSize = Math.min(34, (size.width - 2 * PADDING) / (0.62 * time.length));
+  const textWidth = size.width - 2 * PADDING;
+  const timeFontSize = fitFontSize(time, textWidth, 34);
   return (
     <FlexWidget {...createLink(row.harbour.url, describeAppearance(row))} style={FILL}>
       <FlexWidget
         style={{ width: 'match_parent', flex: 1, paddingHorizontal: PADDING, paddingTop: 12 }}
       >
         <FlexWidget style={{ width: 'match_parent', flexDirection: 'row', alignItems: 'center' }}>
-          {renderName(row, colors)}
+          {renderName(row, colors, 15)}
           {renderIcon(icon, PIN_SIZE, colors)}
         </FlexWidget>
-        {renderText(label, colors[color])}
+        {renderText(label, colors[color], { fontSize: fitFontSize(label, textWidth, 15) })}
         {renderText(time, colors.textPrimary, { fontSize: timeFontSize, isBold: true })}
       </FlexWidget>
       {curveSize.height >= MIN_CURVE_HEIGHT && (
@@ -99,6 +103,8 @@ function HarbourList({
 function HarbourListRow({ row, size, colors }: LayoutProps & { row: WidgetRow }): ReactElement {
   const { icon, label, color } = getAppearance(row, row.phrase.shortLabel);
   const width = size.width - 2 * PADDING - PIN_SIZE - SPACING.sm;
+  const text = appendTime(label, row);
+  const fontSize = fitFontSize(row.harbour.name + text, width, 15);
   return (
     <FlexWidget
       {...createLink(row.harbour.url, describeAppearance(row))}
@@ -107,8 +113,8 @@ function HarbourListRow({ row, size, colors }: LayoutProps & { row: WidgetRow })
       {renderIcon(icon, PIN_SIZE, colors)}
       <FlexWidget style={{ width, marginLeft: SPACING.sm }}>
         <FlexWidget style={{ width, flexDirection: 'row' }}>
-          {renderName(row, colors)}
-          {renderText(appendTime(label, row), colors[color])}
+          {renderName(row, colors, fontSize)}
+          {renderText(text, colors[color], { fontSize })}
         </FlexWidget>
         <SvgWidget svg={drawDayBar(row, width, colors)} style={{ width, height: DAY_BAR_HEIGHT }} />
       </FlexWidget>
@@ -116,11 +122,11 @@ function HarbourListRow({ row, size, colors }: LayoutProps & { row: WidgetRow })
   );
 }
 
-function renderName(row: WidgetRow, colors: Colors): ReactElement {
+function renderName(row: WidgetRow, colors: Colors, fontSize: number): ReactElement {
   return (
     <FlexWidget style={{ flex: 1, flexDirection: 'row', marginRight: SPACING.xs }}>
       <FlexWidget style={{ flex: 1 }}>
-        {renderText(row.harbour.name, colors.textPrimary)}
+        {renderText(row.harbour.name, colors.textPrimary, { fontSize })}
       </FlexWidget>
       {row.allowanceText !== null &&
         renderText(row.allowanceText, colors.warningText, { fontSize: 13 })}
@@ -148,6 +154,12 @@ function renderText(
       style={{ fontSize, fontFamily, color: color as HexColor }}
     />
   );
+}
+
+/** Shrinks a line that is too wide, such as a time with its day and zone. */
+function fitFontSize(text: string, maxWidth: number, fontSize: number): number {
+  const scale = Math.min(1, maxWidth / (estimateTextWidth(text, fontSize) * WIDTH_SAFETY_FACTOR));
+  return Math.max(MIN_FONT_SIZE, Math.floor(fontSize * scale));
 }
 
 function getAppearance(

@@ -7,9 +7,11 @@ import { getDayInterval, getLocalDate } from '@/time/zones';
 import { AppText, type AppTextProps } from '@/ui/components/AppText';
 import { IconDisc } from '@/ui/components/IconDisc';
 import { DayBar } from '@/ui/drawings/DayBar';
+import { estimateTextWidth } from '@/ui/drawings/labelLayout';
 import { StatusPin } from '@/ui/drawings/StatusPin';
 import { useColors } from '@/ui/hooks/useColors';
 import { RADII, SPACING } from '@/ui/theme/metrics';
+import { TEXT_VARIANTS } from '@/ui/theme/typography';
 
 import { drawCurve } from '../drawCurve';
 import { STATUS_TEXT_COLORS } from '../statusColors';
@@ -18,36 +20,44 @@ import type { WidgetEntry, WidgetMessage, WidgetRow } from '../widgetEntry';
 
 interface PreviewWidgetProps {
   readonly entry: WidgetEntry;
-  readonly size: 'small' | 'medium';
+  readonly family: 'small' | 'medium' | 'watch';
   readonly width: number;
 }
 
 export const PREVIEW_HEIGHT = 164;
 
 const PADDING = 14;
+const PIN_SIZE = 21;
 const CURVE_HEIGHT = 68;
 const MESSAGE_ICONS = { locked: 'lock-closed', noFavourites: 'star', outdated: 'refresh' } as const;
 
 /** A picture of one widget. Like the real one, it has a fixed size. */
-export function PreviewWidget({ entry, size, width }: PreviewWidgetProps): ReactElement {
+export function PreviewWidget({ entry, family, width }: PreviewWidgetProps): ReactElement {
   const { t } = useTranslation('widgets');
-  const backgroundColor = useColors().surface;
-  const rows = entry.kind === 'harbours' ? entry.rows.slice(0, size === 'small' ? 1 : 3) : [];
+  const colors = useColors();
+  const allRows = entry.kind === 'harbours' ? entry.rows : [];
+  const rows = family === 'medium' ? allRows : allRows.slice(0, 1);
   const text =
     entry.kind === 'harbours' ? rows.map((row) => describeRow(row)).join('. ') : entry.text;
+  const isWatch = family === 'watch';
+  const watchStyle = { backgroundColor: colors.background, borderColor: colors.textSecondary };
   return (
     <View
       accessible
       role="img"
-      accessibilityLabel={t(`preview.${size}`, { text })}
-      style={[styles.widget, { width, backgroundColor }]}
+      accessibilityLabel={t(`preview.${family}`, { text })}
+      style={[
+        styles.widget,
+        { width, backgroundColor: colors.surface },
+        isWatch && [styles.watch, watchStyle],
+      ]}
     >
       {entry.kind !== 'harbours' && <Message message={entry} />}
       {rows.length === 1 && <SingleHarbour row={rows[0]} width={width} />}
       {rows.length > 1 && (
         <View style={styles.list}>
           {rows.map((row) => (
-            <HarbourListRow key={row.harbour.url} row={row} />
+            <HarbourListRow key={row.harbour.url} row={row} width={width} />
           ))}
         </View>
       )}
@@ -82,9 +92,14 @@ function SingleHarbour({ row, width }: { row: WidgetRow; width: number }): React
       <View style={styles.header}>
         <View style={styles.line}>
           <WidgetText style={styles.fill}>{row.harbour.name}</WidgetText>
-          <StatusPin status={status} size={20} />
+          <StatusPin status={status} size={PIN_SIZE} />
         </View>
-        <WidgetText color={STATUS_TEXT_COLORS[status]}>{label}</WidgetText>
+        <WidgetText
+          variant={selectVariant(label, width - 2 * PADDING)}
+          color={STATUS_TEXT_COLORS[status]}
+        >
+          {label}
+        </WidgetText>
         <View style={styles.line}>
           <WidgetText variant={isTimeLong ? 'title' : 'display'} weight="bold">
             {row.timeText}
@@ -97,18 +112,24 @@ function SingleHarbour({ row, width }: { row: WidgetRow; width: number }): React
   );
 }
 
-function HarbourListRow({ row }: { row: WidgetRow }): ReactElement {
+function HarbourListRow({ row, width }: { row: WidgetRow; width: number }): ReactElement {
   const { status, shortLabel } = row.phrase;
   const { name, timeZone } = row.harbour;
   const day = getDayInterval(getLocalDate(row.timeMs, timeZone), timeZone);
+  const text = appendTime(shortLabel, row);
+  const variant = selectVariant(name + text, width - 2 * PADDING - PIN_SIZE - SPACING.sm);
   return (
     <View style={styles.listRow}>
-      <StatusPin status={status} size={22} />
+      <StatusPin status={status} size={PIN_SIZE} />
       <View style={styles.listRowBody}>
         <View style={styles.line}>
-          <WidgetText style={styles.fill}>{name}</WidgetText>
+          <WidgetText variant={variant} style={styles.fill}>
+            {name}
+          </WidgetText>
           <AllowanceTag row={row} />
-          <WidgetText color={STATUS_TEXT_COLORS[status]}>{appendTime(shortLabel, row)}</WidgetText>
+          <WidgetText variant={variant} color={STATUS_TEXT_COLORS[status]}>
+            {text}
+          </WidgetText>
         </View>
         <DayBar period={day} windows={listOpenSpans(row, day)} markerMs={row.timeMs} height={7} />
       </View>
@@ -125,12 +146,18 @@ function AllowanceTag({ row }: { row: WidgetRow }): ReactElement | null {
   );
 }
 
+/** The real widgets also shrink a long line before they truncate it. */
+function selectVariant(text: string, maxWidth: number): 'body' | 'caption' {
+  return estimateTextWidth(text, TEXT_VARIANTS.body.fontSize) > maxWidth ? 'caption' : 'body';
+}
+
 function WidgetText(props: AppTextProps): ReactElement {
   return <AppText weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1} {...props} />;
 }
 
 const styles = StyleSheet.create({
   widget: { height: PREVIEW_HEIGHT, borderRadius: RADII.card, overflow: 'hidden' },
+  watch: { borderRadius: 34, borderWidth: 2 },
   message: { flex: 1, justifyContent: 'space-between', padding: PADDING },
   header: { flex: 1, paddingHorizontal: PADDING, paddingTop: PADDING },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -11,6 +11,7 @@ export const widgets = {
   preview: {
     small: 'Small widget: {{text}}',
     medium: 'Medium widget: {{text}}',
+    watch: 'Watch: {{text}}',
     errorTitle: 'The widgets could not be updated',
     errorMessage: 'Do not rely on them for now. Check your free storage, then tap to try again.',
   },

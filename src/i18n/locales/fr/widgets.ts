@@ -14,6 +14,7 @@ export const widgets: Translation<typeof english> = {
   preview: {
     small: 'Petit widget\u00a0: {{text}}',
     medium: 'Widget moyen\u00a0: {{text}}',
+    watch: 'Montre\u00a0: {{text}}',
     errorTitle: 'Les widgets n’ont pas pu être actualisés',
     errorMessage:
       'Ne vous y fiez pas pour l’instant. Vérifiez l’espace libre, puis touchez pour réessayer.',

@@ -14,6 +14,7 @@ export const widgets: Translation<typeof english> = {
   preview: {
     small: 'Kleine widget: {{text}}',
     medium: 'Middelgrote widget: {{text}}',
+    watch: 'Horloge: {{text}}',
     errorTitle: 'De widgets konden niet worden bijgewerkt',
     errorMessage:
       'Vertrouw er voorlopig niet op. Controleer je vrije opslag en tik om het opnieuw te proberen.',
