@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +21,7 @@ interface ReferencePointListProps {
   groups: readonly PointGroup[];
   selectedId: string | null;
   origin: Position | null;
+  header: ReactNode;
   onSelect(pointId: string): void;
 }
 
@@ -36,6 +37,7 @@ export function ReferencePointList({
   groups,
   selectedId,
   origin,
+  header,
   onSelect,
 }: ReferencePointListProps): ReactElement {
   const { t } = useTranslation(['tides', 'common']);
@@ -92,6 +94,7 @@ export function ReferencePointList({
     <FlashList
       data={items}
       renderItem={renderItem}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
       keyExtractor={({ group, point }) => `${group.key}/${point?.id ?? ''}`}
       getItemType={({ point }) => (point ? 'point' : 'heading')}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -103,6 +106,7 @@ export function ReferencePointList({
 }
 
 const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, paddingTop: SPACING.xs },
   heading: { paddingVertical: SPACING.sm },
   first: { borderTopLeftRadius: RADII.group, borderTopRightRadius: RADII.group },
   last: { borderBottomLeftRadius: RADII.group, borderBottomRightRadius: RADII.group },

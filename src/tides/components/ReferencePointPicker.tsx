@@ -17,6 +17,7 @@ import { useTideCatalogue } from '../hooks/useTideCatalogue';
 import { useTideStore } from '../hooks/useTideStore';
 import { createPointIndex, findNearestPoints, groupPoints } from '../pointSearch';
 import type { PointFilter, PointGroup } from '../pointSearch';
+import { LocateButton } from './LocateButton';
 import { ReferencePointList } from './ReferencePointList';
 
 interface ReferencePointPickerProps {
@@ -45,10 +46,11 @@ export function ReferencePointPicker({
   const reportSave = useSaveReporter();
   const { points, getPoint } = useTideCatalogue();
   const recentIds = useObservable(tideStore.recentPointIds);
-  const devicePosition = useLastKnownPosition();
+  const lastKnownPosition = useLastKnownPosition();
+  const [requestedPosition, setRequestedPosition] = useState<Position | null>(null);
   const [filter, setFilter] = useState(NO_FILTER);
 
-  const origin = position ?? devicePosition;
+  const origin = position ?? requestedPosition ?? lastKnownPosition;
   const index = createPointIndex(points);
   const suggestions: PointGroup[] = [
     {
@@ -98,6 +100,11 @@ export function ReferencePointPicker({
           groups={groups}
           selectedId={selectedId}
           origin={origin}
+          header={
+            !origin &&
+            filter.query === '' &&
+            !filter.region && <LocateButton onLocate={setRequestedPosition} />
+          }
           onSelect={selectPoint}
         />
       ) : (

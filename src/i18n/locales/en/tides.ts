@@ -74,6 +74,10 @@ export const tides = {
     recent: 'Recent',
     nearest: 'Nearest',
     distance: '{{distance}} NM',
+    locate: 'Show the nearest to me',
+    denied:
+      'Halftide may not use your position. Allow it in the phone’s settings, or search by name.',
+    unavailable: 'No position yet. Try again, or search by name.',
     emptyTitle: 'No reference point found',
     emptyMessage: 'Try a larger port nearby, or another region.',
     showAll: 'Show all',

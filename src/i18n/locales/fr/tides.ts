@@ -77,6 +77,10 @@ export const tides: Translation<typeof english> = {
     recent: 'Récents',
     nearest: 'Les plus proches',
     distance: '{{distance}} M',
+    locate: 'Voir les plus proches',
+    denied:
+      'Halftide n’a pas accès à votre position. Autorisez-la dans les réglages ou cherchez par nom.',
+    unavailable: 'Pas encore de position. Réessayez ou cherchez par nom.',
     emptyTitle: 'Aucun point de référence',
     emptyMessage: 'Essayez un grand port voisin ou une autre région.',
     showAll: 'Tout afficher',

@@ -77,6 +77,10 @@ export const tides: Translation<typeof english> = {
     recent: 'Recent',
     nearest: 'Dichtstbij',
     distance: '{{distance}} zm',
+    locate: 'Toon de dichtstbijzijnde',
+    denied:
+      'Halftide mag je positie niet gebruiken. Sta dit toe in de instellingen of zoek op naam.',
+    unavailable: 'Nog geen positie. Probeer het opnieuw of zoek op naam.',
     emptyTitle: 'Geen referentiepunt gevonden',
     emptyMessage: 'Probeer een grotere haven in de buurt of een andere regio.',
     showAll: 'Alles tonen',

@@ -54,7 +54,9 @@ export function AllowancePreview({ reductionM }: AllowancePreviewProps): ReactEl
       <Drawing width={width} height={DRAWING_HEIGHT} accessibilityLabel={title}>
         {drop > 0 && <MarginHatch x={0} y={PREDICTION_Y} width={width} height={drop} />}
         <WaterBody width={width} surfaceY={surfaceY} bottomY={DRAWING_HEIGHT} />
-        <DashedLine startX={0} endX={width} y={PREDICTION_Y} color={colors.textPrimary} />
+        {drop > 0 && (
+          <DashedLine startX={0} endX={width} y={PREDICTION_Y} color={colors.textPrimary} />
+        )}
         <SvgLabel
           x={GUTTER}
           y={PREDICTION_Y - 7}

@@ -6,7 +6,8 @@ import { AppText } from '@/ui/components/AppText';
 import type { CalendarDay } from '@/ui/components/calendar/MonthCalendar';
 import { useSvgId } from '@/ui/drawings/useSvgId';
 import { VerticalGradient } from '@/ui/drawings/VerticalGradient';
-import { useColors } from '@/ui/hooks/useColors';
+import { useColors, useThemeName } from '@/ui/hooks/useColors';
+import type { ColorName, Gradient } from '@/ui/theme/colors';
 import { RADII } from '@/ui/theme/metrics';
 
 import { MAX_COEFFICIENT, MIN_COEFFICIENT } from '../../coefficient';
@@ -14,6 +15,14 @@ import type { MonthDay } from '../../tideTable';
 import { MoonDisc } from './MoonDisc';
 
 export const LARGE_COEFFICIENT = 90;
+
+/** Large coefficients stand out as deep water on a light screen and as bright water on a dark one. */
+export function useLargeCoefficientStyle(): { gradient: Gradient; textColor: ColorName } {
+  const colors = useColors();
+  return useThemeName() === 'light'
+    ? { gradient: colors.waterGradient, textColor: 'onWater' }
+    : { gradient: [colors.primary, colors.primary], textColor: 'onPrimary' };
+}
 
 const CELL_HEIGHT = 76;
 /** The water covers the coefficient at the lowest and leaves the date clear at the highest. */
@@ -30,6 +39,7 @@ export function CoefficientCell({
   moon,
 }: CalendarDay & MonthDay): ReactElement {
   const colors = useColors();
+  const largeStyle = useLargeCoefficientStyle();
   const gradientId = useSvgId();
   const isLarge = maxCoefficient >= LARGE_COEFFICIENT;
   const fraction = (maxCoefficient - MIN_COEFFICIENT) / (MAX_COEFFICIENT - MIN_COEFFICIENT);
@@ -41,7 +51,7 @@ export function CoefficientCell({
           <Defs>
             <VerticalGradient
               id={gradientId}
-              colors={isLarge ? colors.waterGradient : colors.sectionWaterGradient}
+              colors={isLarge ? largeStyle.gradient : colors.sectionWaterGradient}
               topY={0}
               bottomY={waterHeight}
             />
@@ -57,13 +67,13 @@ export function CoefficientCell({
         >
           {dayOfMonth}
         </AppText>
-        {moon.isPrincipal && <MoonDisc cycleFraction={moon.cycleFraction} size={11} />}
+        {moon.isPrincipal && <MoonDisc cycleFraction={moon.cycleFraction} size={10} />}
       </View>
       <AppText
         variant="label"
         weight="bold"
         align="center"
-        color={isLarge ? 'onWater' : 'textPrimary'}
+        color={isLarge ? largeStyle.textColor : 'textPrimary'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {maxCoefficient}
@@ -79,7 +89,7 @@ export function CoefficientCell({
 
 const styles = StyleSheet.create({
   cell: {
-    height: CELL_HEIGHT,
+    minHeight: CELL_HEIGHT,
     justifyContent: 'space-between',
     overflow: 'hidden',
     paddingVertical: 3,
@@ -90,7 +100,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingHorizontal: '12%',
+    paddingLeft: '11%',
+    paddingRight: '7%',
   },
   ring: { position: 'absolute', inset: 0, borderWidth: 2, borderRadius: RADII.cell },
 });

@@ -19,11 +19,15 @@ interface DaySummaryCardProps {
   onPress(): void;
 }
 
+/** Screen width below which four times in the title style would touch. */
+const MIN_LARGE_TIME_WIDTH = 360;
+
 /** The selected day of the month view. */
 export function DaySummaryCard({ day, timeZone, onPress }: DaySummaryCardProps): ReactElement {
   const { t } = useTranslation('tides');
   const locale = useLocale();
-  const { isCramped } = useLayout();
+  const { isCramped, screenWidth } = useLayout();
+  const timeVariant = screenWidth < MIN_LARGE_TIME_WIDTH ? 'label' : 'title';
   const { formatDateHeading, formatLength, formatWallTime, getZoneLabel } = locale.formatter;
   const title = formatDateHeading(day.date, 'long');
   const [first, last] = day.coefficients;
@@ -47,7 +51,9 @@ export function DaySummaryCard({ day, timeZone, onPress }: DaySummaryCardProps):
               <AppText weight="semibold" color={kind === 'high' ? 'primary' : 'textSecondary'}>
                 {t(`kind.${kind}`)}
               </AppText>
-              <AppText variant="title">{formatWallTime(timeMs, timeZone)}</AppText>
+              <AppText variant={timeVariant} weight="bold">
+                {formatWallTime(timeMs, timeZone)}
+              </AppText>
               <AppText color="textSecondary">{formatLength(heightM, 'down')}</AppText>
               {!zoneNote && getZoneLabel(timeMs, timeZone) && (
                 <AppText color="textSecondary">{getZoneLabel(timeMs, timeZone)}</AppText>

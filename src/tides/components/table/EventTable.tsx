@@ -27,30 +27,42 @@ interface EventRowProps {
 const COLUMNS = ['time', 'height', 'range', 'coefficient'] as const;
 /** Screen width divided by the font scale: below it the five columns do not fit. */
 const MIN_TABLE_WIDTH = 318;
-/** Below this the symbols are dropped and the figures are smaller. */
-const MIN_ROOMY_WIDTH = 370;
+/** Below this the symbols and the coefficient's badge are dropped, and the figures are smaller. */
+const MIN_REGULAR_WIDTH = 370;
 
 function useScaledWidth(): number {
   return useLayout().screenWidth / useWindowDimensions().fontScale;
+}
+
+function useColumnStyles(): Record<'kind' | (typeof COLUMNS)[number], { flex: number }> {
+  const isRegularWidth = useScaledWidth() >= MIN_REGULAR_WIDTH;
+  return {
+    kind: { flex: isRegularWidth ? 60 : 42 },
+    time: { flex: 62 },
+    height: { flex: 72 },
+    range: { flex: 74 },
+    coefficient: { flex: isRegularWidth ? 62 : 48 },
+  };
 }
 
 export function EventTable({ events, timeZone }: EventTableProps): ReactElement {
   const { t } = useTranslation('tides');
   const locale = useLocale();
   const hasColumns = useScaledWidth() >= MIN_TABLE_WIDTH;
+  const columnStyles = useColumnStyles();
   const zoneNote = describeTimeZones(locale, events, timeZone);
   return (
     <Card style={styles.card}>
       {hasColumns && (
         <View aria-hidden style={[styles.cells, styles.header]}>
-          <View style={styles.kind} />
+          <View style={columnStyles.kind} />
           {COLUMNS.map((column) => (
             <AppText
               key={column}
               variant="caption"
               color="textSecondary"
               align="right"
-              style={styles[column]}
+              style={columnStyles[column]}
             >
               {t(`column.${column}`)}
             </AppText>
@@ -88,27 +100,35 @@ export function EventTable({ events, timeZone }: EventTableProps): ReactElement 
 function ColumnCells({ event, timeZone }: EventRowProps): ReactElement {
   const { t } = useTranslation('tides');
   const { formatLength, formatWallTime } = useLocale().formatter;
-  const isRoomy = useScaledWidth() >= MIN_ROOMY_WIDTH;
-  const variant = isRoomy ? 'label' : 'body';
+  const isRegularWidth = useScaledWidth() >= MIN_REGULAR_WIDTH;
+  const columnStyles = useColumnStyles();
+  const variant = isRegularWidth ? 'label' : 'body';
   return (
     <View style={styles.cells}>
-      <View style={[styles.cells, styles.kind]}>
-        {isRoomy && <ExtremeSymbol kind={event.kind} />}
+      <View style={[styles.cells, styles.kind, columnStyles.kind]}>
+        {isRegularWidth && <ExtremeSymbol kind={event.kind} />}
         <AppText variant={variant} weight="medium">
           {t(`kind.${event.kind}`)}
         </AppText>
       </View>
-      <AppText variant={variant} weight="bold" align="right" style={styles.time}>
+      <AppText variant={variant} weight="bold" align="right" style={columnStyles.time}>
         {formatWallTime(event.timeMs, timeZone)}
       </AppText>
-      <AppText variant={variant} weight="medium" align="right" style={styles.height}>
+      <AppText variant={variant} weight="medium" align="right" style={columnStyles.height}>
         {formatLength(event.heightM, 'down')}
       </AppText>
-      <AppText variant={variant} weight="medium" align="right" style={styles.range}>
+      <AppText variant={variant} weight="medium" align="right" style={columnStyles.range}>
         {event.rangeM !== null && formatLength(event.rangeM, 'nearest')}
       </AppText>
-      <View style={styles.coefficient}>
-        {event.coefficient !== null && <Badge tone="info" label={String(event.coefficient)} />}
+      <View style={[styles.coefficient, columnStyles.coefficient]}>
+        {event.coefficient !== null &&
+          (isRegularWidth ? (
+            <Badge tone="info" label={String(event.coefficient)} />
+          ) : (
+            <AppText weight="bold" color="primary">
+              {event.coefficient}
+            </AppText>
+          ))}
       </View>
     </View>
   );
@@ -140,10 +160,7 @@ const styles = StyleSheet.create({
   header: { paddingTop: 10, paddingBottom: SPACING.sm },
   row: { minHeight: 46, justifyContent: 'center', gap: 2, paddingVertical: SPACING.sm },
   cells: { flexDirection: 'row', alignItems: 'center' },
-  kind: { flex: 62, gap: 6 },
-  time: { flex: 64 },
-  height: { flex: 74 },
-  range: { flex: 72 },
-  coefficient: { flex: 62, alignItems: 'flex-end' },
+  kind: { gap: 6 },
+  coefficient: { alignItems: 'flex-end' },
   zoneNote: { paddingVertical: 10 },
 });

@@ -9,7 +9,7 @@ interface MoonDiscProps {
   size: number;
 }
 
-const OUTLINE_WIDTH = 1.4;
+const OUTLINE_WIDTH = 1.2;
 
 /** Decorative: the moon as seen from the northern hemisphere, lit on the right while waxing. */
 export function MoonDisc({ cycleFraction, size }: MoonDiscProps): ReactElement {
@@ -34,7 +34,7 @@ export function MoonDisc({ cycleFraction, size }: MoonDiscProps): ReactElement {
         cy={centre}
         r={radius}
         fill="none"
-        stroke={colors.textPrimary}
+        stroke={colors.textSecondary}
         strokeWidth={OUTLINE_WIDTH}
       />
     </Svg>

@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { getMonthStart, type LocalDate } from '@/time/localDate';
 import { AppText } from '@/ui/components/AppText';
 import { MonthCalendar } from '@/ui/components/calendar/MonthCalendar';
-import { useColors } from '@/ui/hooks/useColors';
 import { SPACING } from '@/ui/theme/metrics';
 
 import type { TideModel } from '../../tideModel';
 import { computeTideMonth } from '../../tideTable';
-import { CoefficientCell, LARGE_COEFFICIENT } from './CoefficientCell';
+import { CoefficientCell, LARGE_COEFFICIENT, useLargeCoefficientStyle } from './CoefficientCell';
 
 interface TideCalendarProps {
   model: TideModel;
@@ -28,7 +27,7 @@ export function TideCalendar({
   onChange,
 }: TideCalendarProps): ReactElement {
   const { t } = useTranslation('tides');
-  const colors = useColors();
+  const [swatchColor] = useLargeCoefficientStyle().gradient;
   const days = computeTideMonth(model, timeZone, getMonthStart(date));
 
   function describeDay(dayDate: LocalDate): string {
@@ -51,7 +50,7 @@ export function TideCalendar({
       <View style={styles.legend}>
         <AppText color="textSecondary">{t('month.legend')}</AppText>
         <View style={styles.key}>
-          <View style={[styles.swatch, { backgroundColor: colors.waterGradient[0] }]} />
+          <View style={[styles.swatch, { backgroundColor: swatchColor }]} />
           <AppText color="textSecondary">
             {t('month.large', { coefficient: LARGE_COEFFICIENT })}
           </AppText>
