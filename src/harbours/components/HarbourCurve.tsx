@@ -9,7 +9,7 @@ import type { Interval } from '@/time/intervals';
 import type { LocalDate } from '@/time/localDate';
 import { getDayInterval } from '@/time/zones';
 
-import { getNoTimesReason } from '../harbour';
+import { buildCurveAccess } from '../page/curveAccess';
 import type { HarbourContext } from '../page/harbourContext';
 import { joinPhrases } from '../page/harbourText';
 import { describeDayWindows } from '../page/weekRows';
@@ -25,7 +25,6 @@ interface HarbourCurveProps {
 
 interface CurveContent {
   readonly period: Interval;
-  /** Undefined when the date has no times, which leaves the tide alone. */
   readonly access: CurveAccess | undefined;
   readonly accessibilityLabel: string;
 }
@@ -76,19 +75,11 @@ export function HarbourCurve({
 /** A hook of its own, so that its result keeps its identity while the cursor moves. */
 function useCurveContent(context: HarbourContext, date: LocalDate): CurveContent {
   const { t } = useTranslation('harbours');
-  const { locale, calculator, harbour } = context;
+  const { locale, harbour } = context;
   const period = getDayInterval(date, harbour.timeZone);
   const accessibilityLabel = t('curve.label', {
     date: locale.formatter.formatDate(date, 'long'),
     windows: describeDayWindows(context, date),
   });
-  if (getNoTimesReason(harbour, date)) return { period, access: undefined, accessibilityLabel };
-  const windows = calculator.findAccessWindows(harbour, period).map((window) => ({
-    startMs: window.startMs,
-    endMs: window.endMs,
-    isApproximate: window.basis === 'rule',
-    isInstant: window.isLocking,
-  }));
-  const access = { windows, requiredHeightM: calculator.getRequiredHeightM(harbour) };
-  return { period, access, accessibilityLabel };
+  return { period, access: buildCurveAccess(context, date), accessibilityLabel };
 }

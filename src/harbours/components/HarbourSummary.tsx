@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLocale } from '@/i18n/hooks/useLocale';
 import { GatedContent } from '@/subscription/components/GatedContent';
 import { ExpiryNotice } from '@/subscription/components/ExpiryNotice';
+import { useNowMs } from '@/time/hooks/useClock';
 import { getLocalDate } from '@/time/zones';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
@@ -19,8 +20,8 @@ import { useHarbour } from '../hooks/useHarbours';
 import { buildInstantAnswer } from '../page/harbourAnswer';
 import type { HarbourContext } from '../page/harbourContext';
 import { describeHarbour, formatPhone } from '../page/harbourText';
-import { useDialler } from '../page/useDialler';
-import { useHarbourContext } from '../page/useHarbourContext';
+import { useDialler } from '../page/hooks/useDialler';
+import { useHarbourContext } from '../page/hooks/useHarbourContext';
 import { FavouriteButton } from './FavouriteButton';
 import { HarbourAnswerHeading } from './HarbourAnswerHeading';
 import { HarbourCurve } from './HarbourCurve';
@@ -100,13 +101,26 @@ function SummaryTimes({
   readonly context: HarbourContext;
   readonly timeMs: number;
 }): ReactElement {
+  const { t } = useTranslation('harbours');
+  const nowMs = useNowMs();
+  const { locale, harbour, tide } = context;
   const { height, fontScale } = useWindowDimensions();
   const width = useLayout().screenWidth - 2 * GUTTER;
-  const date = getLocalDate(timeMs, context.harbour.timeZone);
+  const date = getLocalDate(timeMs, harbour.timeZone);
   return (
     <View style={styles.summary}>
-      <HarbourAnswerHeading answer={buildInstantAnswer(context, timeMs)} isCompact />
-      {context.tide && height / fontScale >= MIN_CURVE_WINDOW_HEIGHT && (
+      <View>
+        {timeMs !== nowMs && (
+          <AppText weight="semibold" color="primary" style={styles.time}>
+            {t('summary.at', {
+              date: locale.formatter.formatDateHeading(date, 'medium'),
+              time: locale.formatter.formatTime(timeMs, harbour.timeZone),
+            })}
+          </AppText>
+        )}
+        <HarbourAnswerHeading answer={buildInstantAnswer(context, timeMs)} isCompact />
+      </View>
+      {tide && height / fontScale >= MIN_CURVE_WINDOW_HEIGHT && (
         <Card style={styles.curve}>
           <HarbourCurve
             context={context}
@@ -131,6 +145,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.xl,
     paddingRight: GUTTER,
   },
+  time: { paddingHorizontal: SPACING.xl },
   titles: { flex: 1 },
   inset: { paddingHorizontal: GUTTER },
   curve: { marginHorizontal: GUTTER, marginTop: -SPACING.xs },

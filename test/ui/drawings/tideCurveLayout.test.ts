@@ -1,5 +1,6 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
+import { buildCurveAccess } from '@/harbours/page/curveAccess';
 import { createLocale } from '@/i18n/locale';
 import { listHourTicks } from '@/tides/components/curve/hourTicks';
 import { computeTideCurveLayout } from '@/tides/components/curve/tideCurveLayout';
@@ -15,15 +16,10 @@ import {
 const HEIGHT = 268;
 
 function computeLayout(harbourId, date, { width = 390, ...options } = {}) {
-  const { locale, calculator, harbour, tide } = createHarbourContext(harbourId, options);
+  const context = createHarbourContext(harbourId, options);
+  const { locale, harbour, tide } = context;
   const period = getDayInterval(date, harbour.timeZone);
-  const windows = calculator.findAccessWindows(harbour, period).map((window) => ({
-    ...window,
-    isApproximate: window.basis === 'rule',
-    isInstant: window.isLocking,
-  }));
-  const requiredHeightM = calculator.getRequiredHeightM(harbour);
-  const access = harbour.noTimesReason ? undefined : { windows, requiredHeightM };
+  const access = buildCurveAccess(context, date);
   const size = { width, height: HEIGHT, hasHeightLabels: true };
   return computeTideCurveLayout(
     { ...size, ...tide, period, timeZone: harbour.timeZone, access },

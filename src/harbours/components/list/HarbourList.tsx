@@ -11,7 +11,7 @@ import { GUTTER, SPACING } from '@/ui/theme/metrics';
 
 import { useAccessCalculator } from '../../hooks/useAccessCalculator';
 import { EMPTY_FILTER, type HarbourFilter, type HarbourListItem } from '../../list/harbourSearch';
-import { useHarbourItems } from '../../list/useHarbourItems';
+import { useHarbourItems } from '../../list/hooks/useHarbourItems';
 import { HarbourFilterBar } from './HarbourFilterBar';
 import { HarbourRow } from './HarbourRow';
 

@@ -12,7 +12,7 @@ import { RADII, SPACING } from '@/ui/theme/metrics';
 
 import type { Harbour } from '../../harbour';
 import { formatPhone } from '../../page/harbourText';
-import { useDialler } from '../../page/useDialler';
+import { useDialler } from '../../page/hooks/useDialler';
 
 /** A handheld radio, which the icon font lacks. */
 const RADIO_PATH =

@@ -45,6 +45,7 @@ export const harbours = {
   },
   summary: {
     details: 'Harbour details',
+    at: '{{date}} at {{time}}',
     call: 'Call',
   },
   answer: {

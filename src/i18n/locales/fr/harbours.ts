@@ -49,6 +49,7 @@ export const harbours: Translation<typeof english> = {
   },
   summary: {
     details: 'Fiche du port',
+    at: '{{date}} à {{time}}',
     call: 'Appeler',
   },
   answer: {

@@ -49,6 +49,7 @@ export const harbours: Translation<typeof english> = {
   },
   summary: {
     details: 'Havendetails',
+    at: '{{date}} om {{time}}',
     call: 'Bellen',
   },
   answer: {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/ui/hooks/useToast';
 
-import { formatPhone } from './harbourText';
+import { formatPhone } from '../harbourText';
 
 /** Returns a function that dials a number, or shows it on a device that cannot make calls. */
 export function useDialler(): (phone: string) => void {

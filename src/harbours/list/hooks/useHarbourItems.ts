@@ -1,13 +1,13 @@
 import { useLastKnownPosition } from '@/geo/hooks/useLastKnownPosition';
 
-import { useFavouriteIds, useHarbours } from '../hooks/useHarbours';
+import { useFavouriteIds, useHarbours } from '../../hooks/useHarbours';
 import {
   createHarbourIndex,
   listHarbourItems,
   type HarbourFilter,
   type HarbourIndexEntry,
   type HarbourListItem,
-} from './harbourSearch';
+} from '../harbourSearch';
 
 export function useHarbourItems(filter: HarbourFilter): HarbourListItem[] {
   const index = useHarbourIndex();

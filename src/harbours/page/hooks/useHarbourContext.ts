@@ -4,9 +4,9 @@ import { mapGated, type Gated } from '@/subscription/gated';
 import { useAllowance } from '@/tides/hooks/useAllowance';
 import { useTideCatalogue } from '@/tides/hooks/useTideCatalogue';
 
-import type { Harbour } from '../harbour';
-import { useAccessCalculator } from '../hooks/useAccessCalculator';
-import type { HarbourContext } from './harbourContext';
+import type { Harbour } from '../../harbour';
+import { useAccessCalculator } from '../../hooks/useAccessCalculator';
+import type { HarbourContext } from '../harbourContext';
 
 export function useHarbourContext(harbour: Harbour, choice?: DraughtChoice): Gated<HarbourContext> {
   const locale = useLocale();

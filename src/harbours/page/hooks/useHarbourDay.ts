@@ -3,8 +3,8 @@ import { mapGated, type Gated } from '@/subscription/gated';
 import { useNowMs } from '@/time/hooks/useClock';
 import type { LocalDate } from '@/time/localDate';
 
-import type { Harbour } from '../harbour';
-import { buildHarbourDay, type HarbourDay } from './harbourDay';
+import type { Harbour } from '../../harbour';
+import { buildHarbourDay, type HarbourDay } from '../harbourDay';
 import { useHarbourContext } from './useHarbourContext';
 
 export function useHarbourDay(
