@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '../hooks/useColors';
+import { useLayout } from '../hooks/useLayout';
 import { closeScreen } from '../navigation';
 import { SheetTitleBar } from './SheetTitleBar';
 
@@ -16,10 +17,16 @@ interface SheetScreenProps {
 /** The frame of a route in the `(sheets)` group. */
 export function SheetScreen({ title, trailing, children }: SheetScreenProps): ReactElement {
   const backgroundColor = useColors().background;
+  const { isCramped } = useLayout();
   const paddingTop = useSafeAreaInsets().top;
   return (
     <View style={[styles.screen, { backgroundColor, paddingTop }]}>
-      <SheetTitleBar title={title} variant="headline" trailing={trailing} onClose={closeScreen} />
+      <SheetTitleBar
+        title={title}
+        variant={isCramped ? 'title' : 'headline'}
+        trailing={trailing}
+        onClose={closeScreen}
+      />
       {children}
     </View>
   );

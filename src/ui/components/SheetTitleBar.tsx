@@ -24,7 +24,7 @@ export function SheetTitleBar({
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
-      <AppText variant={variant} role="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
+      <AppText variant={variant} role="heading" maxFontSizeMultiplier={1.15} style={styles.title}>
         {title}
       </AppText>
       {trailing}
@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.xl,
     paddingRight: GUTTER,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });
