@@ -4,7 +4,7 @@ import type { Box } from '@/ui/drawings/labelLayout';
 import { GUTTER, SIDE_PANEL_WIDTH, SPACING, TOUCH_TARGET } from '@/ui/theme/metrics';
 
 /** The controls float over the chart, which they would hide at the largest text sizes. */
-export const MAX_CONTROL_FONT_SCALE = 1.3;
+export const MAX_CONTROL_FONT_SCALE = 1.5;
 
 export const CONTROL_GAP = SPACING.md;
 

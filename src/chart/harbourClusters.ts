@@ -47,7 +47,7 @@ export function findSoleTimedHarbour(members: readonly HarbourItem[]): Harbour |
   return timedMembers.length === 1 ? timedMembers[0].harbour : null;
 }
 
-function mayHaveTimes({ noTimesReason, calendar, ownFigures }: Harbour): boolean {
+export function mayHaveTimes({ noTimesReason, calendar, ownFigures }: Harbour): boolean {
   return noTimesReason === null || calendar !== null || ownFigures.scheduleEntries !== undefined;
 }
 

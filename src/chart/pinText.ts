@@ -6,6 +6,7 @@ import { estimateTextWidth } from '@/ui/drawings/labelLayout';
 import type { ColorName } from '@/ui/theme/colors';
 
 import type { DayStates, Phase } from './dayStates';
+import { mayHaveTimes } from './harbourClusters';
 import { DETAIL_FONT_SIZE } from './pinLabels';
 
 /** The second line of a pin's label: "until 09:51". */
@@ -38,7 +39,7 @@ export function createDetailMeasurer(
 
   function measureDetail(harbour: Harbour): number | null {
     const phases = dayStates?.get(harbour);
-    if (!phases) return 0;
+    if (!phases) return mayHaveTimes(harbour) ? 0 : null;
     const widths = phases
       .filter(({ state }) => state.status !== 'noTimes')
       .map((phase) => createLabelDetail(locale, harbour, phase))

@@ -59,6 +59,10 @@ export function createViewport(position: Position, zoom: number): Viewport {
   return { ...projectPosition(position), zoom };
 }
 
+export function isSameViewport(first: Viewport, second: Viewport): boolean {
+  return first.x === second.x && first.y === second.y && first.zoom === second.zoom;
+}
+
 export function isOnChart(position: Position): boolean {
   return containsPoint(CHART_BOX, projectPosition(position));
 }

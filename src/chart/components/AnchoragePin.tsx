@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, G } from 'react-native-svg';
 
+import { AnchorShape } from '@/anchorages/components/AnchorShape';
 import { SvgLabel } from '@/ui/drawings/SvgLabel';
 import { useColors } from '@/ui/hooks/useColors';
 
 import type { AnchorageItem, Pin } from '../chartScene';
 import type { Cluster } from '../clusters';
 import { PinFrame } from './PinFrame';
-import { SymbolShape } from './SymbolShape';
 
 interface AnchoragePinProps {
   readonly pin: Pin<AnchorageItem>;
@@ -31,8 +31,8 @@ export function AnchoragePin({ pin, onPress }: AnchoragePinProps): ReactElement 
       onPress={() => onPress(pin.cluster)}
     >
       <Circle r={13} fill={colors.primary} stroke={colors.surface} strokeWidth={2} />
-      <G transform="scale(0.68) translate(-12 -12)">
-        <SymbolShape name="anchor" color={colors.onPrimary} />
+      <G transform="scale(0.8)">
+        <AnchorShape x={0} y={0} color={colors.onPrimary} />
       </G>
       {total > 1 && (
         <>

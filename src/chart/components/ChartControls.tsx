@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { Attribution } from '@/coastline/components/Attribution';
@@ -31,28 +31,26 @@ export function ChartControls({
   const riseStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -Math.max(sheetExtent.get() - restingBottom, 0) }],
   }));
-  const position = { left: margins.left, right: margins.right, bottom: restingBottom };
   return (
-    <Animated.View style={[styles.row, position, riseStyle]}>
-      <Attribution style={styles.attribution} />
-      <View style={styles.buttons}>
+    <>
+      <Animated.View
+        style={[styles.attribution, { left: margins.left, bottom: restingBottom }, riseStyle]}
+      >
+        <Attribution />
+      </Animated.View>
+      <Animated.View
+        style={[styles.buttons, { right: margins.right, bottom: restingBottom }, riseStyle]}
+      >
         {hasZoomControl && (
           <ZoomControl controller={controller} focus={getInsetCentre(controller.size, insets)} />
         )}
         {hasLocateButton && <LocateButton onLocate={onLocate} />}
-      </View>
-    </Animated.View>
+      </Animated.View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    position: 'absolute',
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
-  attribution: { flexShrink: 1, marginBottom: 5 },
-  buttons: { gap: CONTROL_GAP, marginBottom: CONTROL_GAP, pointerEvents: 'box-none' },
+  attribution: { position: 'absolute', marginBottom: 5, pointerEvents: 'none' },
+  buttons: { position: 'absolute', gap: CONTROL_GAP, marginBottom: CONTROL_GAP },
 });

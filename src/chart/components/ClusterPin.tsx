@@ -14,6 +14,9 @@ import { createLabelDetail } from '../pinText';
 import type { HarbourPinProps } from './HarbourPin';
 import { PinFrame } from './PinFrame';
 
+const DIAMOND_PATH = 'M0-12.5L12.5 0L0 12.5L-12.5 0Z';
+const CIRCLE_PATH = 'M0-10A10 10 0 0 1 0 10A10 10 0 0 1 0-10Z';
+
 export function ClusterPin({ pin, dayStates, onPress }: HarbourPinProps): ReactElement {
   const { t } = useTranslation('chart');
   const locale = useLocale();
@@ -48,7 +51,7 @@ export function ClusterPin({ pin, dayStates, onPress }: HarbourPinProps): ReactE
           text={hasTimes ? `${open}/${total}` : `${total}`}
         />
       ) : (
-        <CountDiamond count={total} />
+        <CountBadge count={total} isDiamond={dayStates !== null} />
       )}
     </PinFrame>
   );
@@ -83,12 +86,13 @@ function StateRing({ counts, text }: { counts: StatusCounts; text: string }): Re
   );
 }
 
-function CountDiamond({ count }: { count: number }): ReactElement {
+/** The diamond means no times. While states are not shown, the badge is round. */
+function CountBadge({ count, isDiamond }: { count: number; isDiamond: boolean }): ReactElement {
   const { surface, textSecondary } = useColors();
   return (
     <>
       <Path
-        d="M0-12.5L12.5 0L0 12.5L-12.5 0Z"
+        d={isDiamond ? DIAMOND_PATH : CIRCLE_PATH}
         fill={surface}
         stroke={textSecondary}
         strokeWidth={1.6}

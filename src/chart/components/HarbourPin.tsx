@@ -50,7 +50,7 @@ export function HarbourPin({
         {status ? (
           <StatusPinShape status={status} hasRing />
         ) : (
-          <Circle r={8} fill={colors.textSecondary} stroke={colors.surface} strokeWidth={3} />
+          <Circle r={7.5} fill={colors.textSecondary} stroke={colors.surface} strokeWidth={2.5} />
         )}
       </G>
     </PinFrame>

@@ -23,7 +23,6 @@ import { PlaceNames } from './PlaceNames';
 import { ZoomControl } from './ZoomControl';
 
 interface PinDropSheetProps {
-  readonly isVisible?: boolean;
   readonly initialPosition: Position | null;
   onConfirm(position: Position): void;
   onClose(): void;
@@ -31,16 +30,12 @@ interface PinDropSheetProps {
 
 const INITIAL_ZOOM = 11;
 
-/** The user moves the chart under a fixed pin. */
-export function PinDropSheet({
-  isVisible = true,
-  ...props
-}: PinDropSheetProps): ReactElement | null {
+/** The user moves the chart under a fixed pin. The sheet is open while it is rendered. */
+export function PinDropSheet({ onClose, ...contentProps }: PinDropSheetProps): ReactElement {
   const { t } = useTranslation('coastline');
-  if (!isVisible) return null;
   return (
-    <ModalSheet title={t('pinDrop.title')} isFullHeight onClose={props.onClose}>
-      <PinDropContent initialPosition={props.initialPosition} onConfirm={props.onConfirm} />
+    <ModalSheet title={t('pinDrop.title')} isFullHeight onClose={onClose}>
+      <PinDropContent {...contentProps} />
     </ModalSheet>
   );
 }
@@ -48,7 +43,7 @@ export function PinDropSheet({
 function PinDropContent({
   initialPosition,
   onConfirm,
-}: Pick<PinDropSheetProps, 'initialPosition' | 'onConfirm'>): ReactElement {
+}: Omit<PinDropSheetProps, 'onClose'>): ReactElement {
   const { t } = useTranslation('coastline');
   const { language, formatter } = useLocale();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.md;

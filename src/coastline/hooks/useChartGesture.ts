@@ -26,7 +26,10 @@ export function useChartGesture(
   const pan = Gesture.Pan()
     .withTestId('chart-pan')
     .averageTouches(true)
-    .onStart(() => cancelAnimation(liveViewport))
+    .onBegin(() => {
+      cancelAnimation(liveViewport);
+      hasPinched.set(false);
+    })
     .onChange(({ changeX, changeY }) => {
       liveViewport.set(panViewport(liveViewport.get(), { x: changeX, y: changeY }, size));
     })
@@ -40,14 +43,14 @@ export function useChartGesture(
       const y = velocityY * INERTIA_TRAVEL_SECONDS;
       moveTo(panViewport(liveViewport.get(), { x, y }, size), INERTIA_DURATION_MS);
     })
-    .onBegin(() => hasPinched.set(false));
+    // A touch that stops the inertia without dragging must still draw where it stopped.
+    .onFinalize((_event, hasDragged) => {
+      if (!hasDragged) commitViewport();
+    });
 
   const pinch = Gesture.Pinch()
     .withTestId('chart-pinch')
-    .onStart(() => {
-      cancelAnimation(liveViewport);
-      hasPinched.set(true);
-    })
+    .onStart(() => hasPinched.set(true))
     .onChange(({ scaleChange, focalX, focalY }) => {
       if (!(scaleChange > 0)) return;
       const focus = { x: focalX, y: focalY };

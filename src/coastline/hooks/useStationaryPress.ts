@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import type { Viewport } from '../viewport';
+import { isSameViewport, type Viewport } from '../viewport';
 import { useLiveProjection } from './useLiveProjection';
 
 interface PressHandlers {
@@ -8,7 +8,7 @@ interface PressHandlers {
   onPress(): void;
 }
 
-/** Ignores a press during which the chart moved: the finger was dragging it or catching it. */
+/** Ignores a press during which the chart moved: the finger was dragging it. */
 export function useStationaryPress(onPress: () => void): PressHandlers {
   const { liveViewport } = useLiveProjection();
   const pressedViewport = useRef<Viewport | null>(null);
@@ -17,11 +17,10 @@ export function useStationaryPress(onPress: () => void): PressHandlers {
       pressedViewport.current = { ...liveViewport.get() };
     },
     onPress() {
-      const { x, y } = liveViewport.get();
-      // A screen reader presses without `onPressIn`.
-      const start = pressedViewport.current ?? { x, y };
+      const start = pressedViewport.current;
       pressedViewport.current = null;
-      if (start.x === x && start.y === y) onPress();
+      // A screen reader presses without `onPressIn`.
+      if (start === null || isSameViewport(start, liveViewport.get())) onPress();
     },
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -6,6 +6,7 @@ import {
   CANVAS_MARGIN_PT,
   clampViewport,
   getWorldSize,
+  isSameViewport,
   type Size,
   type Viewport,
 } from '../viewport';
@@ -34,7 +35,7 @@ export function useViewportController(
   const requestedViewport = useSharedValue(viewport);
 
   function settleViewport(finalViewport: Viewport): void {
-    setViewport(finalViewport);
+    setViewport((drawn) => (isSameViewport(drawn, finalViewport) ? drawn : finalViewport));
     onSettle?.(finalViewport);
   }
 
@@ -74,11 +75,12 @@ export function useViewportController(
   );
 
   // A rotation can bring the edge of the data into view.
-  useEffect(() => {
+  const clampToSize = useEffectEvent(() => {
     const current = liveViewport.get();
-    const { x, y, zoom } = clampViewport(current, size);
-    if (x !== current.x || y !== current.y || zoom !== current.zoom) moveTo({ x, y, zoom }, 0);
+    const clamped = clampViewport(current, size);
+    if (!isSameViewport(current, clamped)) moveTo(clamped, 0);
   });
+  useEffect(() => clampToSize(), [size.width, size.height]);
 
   return { size, viewport, liveViewport, moveTo, commitViewport };
 }
