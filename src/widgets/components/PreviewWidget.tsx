@@ -11,7 +11,7 @@ import { estimateTextWidth } from '@/ui/drawings/labelLayout';
 import { StatusPin } from '@/ui/drawings/StatusPin';
 import { useColors } from '@/ui/hooks/useColors';
 import { RADII, SPACING } from '@/ui/theme/metrics';
-import { TEXT_VARIANTS } from '@/ui/theme/typography';
+import { TEXT_VARIANTS, type TextVariant } from '@/ui/theme/typography';
 
 import { drawCurve } from '../drawCurve';
 import { STATUS_TEXT_COLORS } from '../statusColors';
@@ -29,6 +29,7 @@ export const PREVIEW_HEIGHT = 164;
 const PADDING = 14;
 const PIN_SIZE = 21;
 const CURVE_HEIGHT = 68;
+const TIME_VARIANTS = ['display', 'title', 'body'] as const;
 const MESSAGE_ICONS = { locked: 'lock-closed', noFavourites: 'star', outdated: 'refresh' } as const;
 
 /** A picture of one widget. Like the real one, it has a fixed size. */
@@ -86,7 +87,9 @@ function Message({ message }: { message: WidgetMessage }): ReactElement {
 function SingleHarbour({ row, width }: { row: WidgetRow; width: number }): ReactElement {
   const { status, label } = row.phrase;
   const curveSvg = drawCurve(row, { width, height: CURVE_HEIGHT }, useColors());
-  const isTimeLong = (row.timeText?.length ?? 0) + (row.allowanceText?.length ?? 0) > 6;
+  const textWidth = width - 2 * PADDING;
+  // The allowance takes a line, which leaves no room for the largest style.
+  const timeVariants = row.allowanceText === null ? TIME_VARIANTS : TIME_VARIANTS.slice(1);
   return (
     <>
       <View style={styles.header}>
@@ -94,18 +97,16 @@ function SingleHarbour({ row, width }: { row: WidgetRow; width: number }): React
           <WidgetText style={styles.fill}>{row.harbour.name}</WidgetText>
           <StatusPin status={status} size={PIN_SIZE} />
         </View>
-        <WidgetText
-          variant={selectVariant(label, width - 2 * PADDING)}
-          color={STATUS_TEXT_COLORS[status]}
-        >
+        <WidgetText variant={selectVariant(label, textWidth)} color={STATUS_TEXT_COLORS[status]}>
           {label}
         </WidgetText>
-        <View style={styles.line}>
-          <WidgetText variant={isTimeLong ? 'title' : 'display'} weight="bold">
-            {row.timeText}
-          </WidgetText>
-          <AllowanceTag row={row} />
-        </View>
+        <WidgetText
+          variant={selectVariant(row.timeText ?? '', textWidth, timeVariants)}
+          weight="bold"
+        >
+          {row.timeText}
+        </WidgetText>
+        <AllowanceTag row={row} />
       </View>
       <SvgXml xml={curveSvg} />
     </>
@@ -147,8 +148,14 @@ function AllowanceTag({ row }: { row: WidgetRow }): ReactElement | null {
 }
 
 /** The real widgets also shrink a long line before they truncate it. */
-function selectVariant(text: string, maxWidth: number): 'body' | 'caption' {
-  return estimateTextWidth(text, TEXT_VARIANTS.body.fontSize) > maxWidth ? 'caption' : 'body';
+function selectVariant(
+  text: string,
+  maxWidth: number,
+  variants: readonly TextVariant[] = ['body'],
+): TextVariant {
+  const fitsWidth = (variant: TextVariant): boolean =>
+    estimateTextWidth(text, TEXT_VARIANTS[variant].fontSize) < maxWidth;
+  return variants.find(fitsWidth) ?? 'caption';
 }
 
 function WidgetText(props: AppTextProps): ReactElement {

@@ -64,9 +64,9 @@ export const alerts = {
     schedulingMessage: 'Do not rely on them for now. Halftide tries again every minute.',
     limitTitle: 'Too many alerts',
     limitMessage: 'You can have {{limit}} at a time. Remove one in Settings, under Alerts.',
-    expiryTitle: 'Your access to times ends first',
+    expiryTitle: 'Your trial or subscription ends first',
     expiryMessage:
-      'The alert still goes off, but without times unless Halftide has seen a renewal.',
+      'The alert still goes off, but it gives times only if you renew and open Halftide before then.',
   },
   list: {
     title: 'Alerts',

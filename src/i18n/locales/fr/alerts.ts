@@ -71,9 +71,9 @@ export const alerts: Translation<typeof english> = {
     limitTitle: 'Trop d’alertes',
     limitMessage:
       'Vous pouvez en avoir {{limit}} à la fois. Supprimez-en une dans Réglages, sous Alertes.',
-    expiryTitle: 'Votre accès aux horaires expire avant',
+    expiryTitle: 'Votre essai ou abonnement expire avant',
     expiryMessage:
-      'L’alerte sonnera, mais sans horaires tant que Halftide n’aura pas constaté de renouvellement.',
+      'L’alerte sonnera, mais ne donnera les horaires que si vous renouvelez et ouvrez Halftide d’ici là.',
   },
   list: {
     title: 'Alertes',

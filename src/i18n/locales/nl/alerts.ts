@@ -70,9 +70,9 @@ export const alerts: Translation<typeof english> = {
     limitTitle: 'Te veel meldingen',
     limitMessage:
       'Je kunt er {{limit}} tegelijk hebben. Verwijder er een in Instellingen, onder Meldingen.',
-    expiryTitle: 'Je toegang tot de tijden verloopt eerder',
+    expiryTitle: 'Je proefperiode of abonnement verloopt eerder',
     expiryMessage:
-      'De melding gaat wel af, maar zonder tijden zolang Halftide geen verlenging heeft gezien.',
+      'De melding gaat wel af, maar noemt alleen tijden als je vóór die tijd verlengt en Halftide opent.',
   },
   list: {
     title: 'Meldingen',
