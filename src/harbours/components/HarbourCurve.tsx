@@ -9,7 +9,7 @@ import type { Interval } from '@/time/intervals';
 import type { LocalDate } from '@/time/localDate';
 import { getDayInterval } from '@/time/zones';
 
-import { buildCurveAccess } from '../page/curveAccess';
+import { buildCurveAccess } from './curveAccess';
 import type { HarbourContext } from '../page/harbourContext';
 import { joinPhrases } from '../page/harbourText';
 import { describeDayWindows } from '../page/weekRows';

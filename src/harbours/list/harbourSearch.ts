@@ -26,6 +26,8 @@ export type HarbourListItem =
   | {
       readonly kind: 'harbour';
       readonly harbour: Harbour;
+      /** The short name for a favourite, which the user already knows. */
+      readonly title: string;
       readonly isFirstInGroup: boolean;
       readonly isLastInGroup: boolean;
     };
@@ -79,6 +81,7 @@ export function listHarbourItems(
     const rows = entries.map(({ harbour }, rowIndex): HarbourListItem => ({
       kind: 'harbour',
       harbour,
+      title: group === 'favourites' ? harbour.shortName : harbour.name,
       isFirstInGroup: rowIndex === 0,
       isLastInGroup: rowIndex === entries.length - 1,
     }));

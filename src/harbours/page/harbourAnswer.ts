@@ -1,5 +1,6 @@
 import type { Locale } from '@/i18n/locale';
 import { getReductionM, predictReducedHeight } from '@/tides/allowance';
+import { MS_PER_HOUR } from '@/time/durations';
 import { getDayInterval, getLocalDate } from '@/time/zones';
 import type { LocalDate } from '@/time/localDate';
 
@@ -24,6 +25,7 @@ export interface HarbourAnswer {
 
 /** More windows than this are counted instead of listed. */
 const MAX_LISTED_WINDOW_COUNT = 2;
+const MAX_TAIL_MS = 4 * MS_PER_HOUR;
 
 /** The state at `timeMs`: "Open until 09:51", "46 min left", "3.4 m over the sill". */
 export function buildInstantAnswer(context: HarbourContext, timeMs: number): HarbourAnswer {
@@ -68,11 +70,16 @@ export function buildDateAnswer(
     const emphasis = locale.i18n.getFixedT(null, 'access')('closedAllDay');
     return { ...answer, status: 'closed', emphasis };
   }
+  // The end of last night's window is not worth a headline when the day has its own.
+  const startingWindows = windows.filter(({ startMs }) => startMs >= period.startMs);
+  const hasOvernightTail =
+    startingWindows.length > 0 && windows[0].endMs < period.startMs + MAX_TAIL_MS;
+  const shownWindows = hasOvernightTail ? startingWindows : windows;
   const emphasis =
-    windows.length > MAX_LISTED_WINDOW_COUNT
-      ? t('answer.windowCount', { number: windows.length })
+    shownWindows.length > MAX_LISTED_WINDOW_COUNT
+      ? t('answer.windowCount', { number: shownWindows.length })
       : joinPhrases(
-          windows.map((window) => describeWindow(locale, harbour, window, period.startMs)),
+          shownWindows.map((window) => describeWindow(locale, harbour, window, period.startMs)),
         );
   return { ...answer, status: 'open', emphasis: capitalize(emphasis) };
 }

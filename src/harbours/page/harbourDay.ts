@@ -80,10 +80,12 @@ function describeClosure(
   const noonMs = period.startMs + 12 * MS_PER_HOUR;
   const state = calculator.getState(harbour, noonMs, FULL_SEARCH_DAY_COUNT);
   const hasNextWindow = state.status === 'closed' && state.nextWindow !== null;
-  return joinPhrases([
+  return [
     describeReason(locale, harbour, state),
     hasNextWindow && describeState(locale, harbour, state, noonMs, 'headline'),
-  ]);
+  ]
+    .filter(Boolean)
+    .join('\n');
 }
 
 function describeBerthWindows(
@@ -98,7 +100,7 @@ function describeBerthWindows(
   }
   return windows
     .map((window) => describeWindow(locale, harbour, window, period.startMs))
-    .join(', ');
+    .join('\n');
 }
 
 /** Warns about every window that the day still has, and about the first one after them. */

@@ -12,26 +12,21 @@ interface StatusPinShapeProps {
   readonly hasRing?: boolean;
 }
 
-interface StatusPinProps extends StatusPinShapeProps {
-  /** Diameter of the open pin, without its ring. */
+interface StatusPinProps {
+  readonly status: PinStatus;
+  /** Diameter of the open pin. */
   readonly size?: number;
 }
 
 const PIN_SIZE = 24;
-const RING_WIDTH = 2;
+const VIEW_BOX = `${-PIN_SIZE / 2} ${-PIN_SIZE / 2} ${PIN_SIZE} ${PIN_SIZE}`;
 
 /** Decorative: the parent's label states the status. */
-export function StatusPin({ status, size = PIN_SIZE, hasRing }: StatusPinProps): ReactElement {
-  const extent = hasRing ? PIN_SIZE + 2 * RING_WIDTH : PIN_SIZE;
-  const outerSize = (size * extent) / PIN_SIZE;
+export function StatusPin({ status, size = PIN_SIZE }: StatusPinProps): ReactElement {
   return (
     <View aria-hidden>
-      <Svg
-        width={outerSize}
-        height={outerSize}
-        viewBox={`${-extent / 2} ${-extent / 2} ${extent} ${extent}`}
-      >
-        <StatusPinShape status={status} hasRing={hasRing} />
+      <Svg width={size} height={size} viewBox={VIEW_BOX}>
+        <StatusPinShape status={status} />
       </Svg>
     </View>
   );

@@ -19,6 +19,10 @@ export const FIXTURE_HARBOURS = [
   }),
   createRecord('test-drying', 'Test Drying', 'drying', { bottomLevel: createLevel(3) }),
   createRecord('test-high-berth', 'Test High Berth', 'drying', { bottomLevel: createLevel(8) }),
+  createRecord('test-silted', 'Test Silted', 'sill', {
+    sillLevel: createLevel(4),
+    noTimesReason: 'noData',
+  }),
   createRecord('test-gate', 'Test Gate', 'gate', {
     sillLevel: createLevel(8.5),
     rules: [{ kind: 'highWaterOffsets', beforeHwMin: 150, afterHwMin: 150 }],

@@ -114,7 +114,7 @@ describe('a berth that needs 10.0 m of tide before the neaps of June 2027', () =
 
   test('is told the next opening on a day with no window', () => {
     const day = buildDay('test-high-berth', { date: '2027-06-28' });
-    expect(day.closureText).toMatch(/^Too little water for your boat · Opens /);
+    expect(day.closureText).toMatch(/^Too little water for your boat\nOpens /);
   });
 });
 

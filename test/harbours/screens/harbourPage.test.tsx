@@ -136,6 +136,12 @@ describe('a harbour with no times', () => {
     expect(screen.getByRole('adjustable', { name: /^Tide curve.*No times$/ })).toBeVisible();
   });
 
+  test('states its level but no height of tide that would be enough', async () => {
+    await openHarbour('test-silted');
+    expect(screen.getByText('4.0 m')).toBeVisible();
+    expect(screen.queryByText('Height of tide needed')).toBeNull();
+  });
+
   test('opens the figures form in one tap', async () => {
     const app = await openHarbour('test-lock');
     await pressButton(/^Add the figures yourself/);

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { buildCurveAccess } from '@/harbours/page/curveAccess';
+import { buildCurveAccess } from '@/harbours/components/curveAccess';
 import { createLocale } from '@/i18n/locale';
 import { listHourTicks } from '@/tides/components/curve/hourTicks';
 import { computeTideCurveLayout } from '@/tides/components/curve/tideCurveLayout';

@@ -52,8 +52,9 @@ export function WaitingScene({
     ? Math.max(dimensionX - SILL_WIDTH, keelClearX)
     : dimensionX + DRY_LEVEL_OFFSET;
   const sillRight = isCovered ? dimensionX + 2 : width - 10;
+  // A label may reach below a sill's top, beside it. A bank's edge would cross the text.
   const isLabelOnBank =
-    level.kind !== 'sill' && levelY - waterlineY < DIMENSION_LABEL_HEIGHTS.regular + 4;
+    level.kind !== 'sill' && levelY - waterlineY < DIMENSION_LABEL_HEIGHTS.regular + 1;
   const dimensions: Dimension[] = [];
   if (shortfallM !== null) {
     dimensions.push({
@@ -75,7 +76,7 @@ export function WaitingScene({
       bottomY: levelY,
       labelY: isLabelOnBank
         ? levelY + SURFACE_CLEARANCE
-        : Math.max((waterlineY + levelY) / 2, waterlineY + SURFACE_CLEARANCE),
+        : Math.max((waterlineY + levelY) / 2, waterlineY + DIMENSION_LABEL_HEIGHTS.regular / 2 + 2),
       value: formatLength(depthM, 'down'),
       caption: t(`overLevel.${level.kind}`),
       color: colors.textPrimary,

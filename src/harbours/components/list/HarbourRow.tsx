@@ -22,15 +22,18 @@ import { STATUS_TEXT_COLORS } from '../statusColors';
 
 interface HarbourRowProps {
   readonly harbour: Harbour;
+  readonly title: string;
   readonly isFirstInGroup: boolean;
   readonly isLastInGroup: boolean;
   readonly onSelect: (harbourId: string) => void;
 }
 
 const PIN_SIZE = 24;
+const MAX_UNWRAPPED_TITLE_LENGTH = 12;
 
 export function HarbourRow({
   harbour,
+  title,
   isFirstInGroup,
   isLastInGroup,
   onSelect,
@@ -43,7 +46,7 @@ export function HarbourRow({
   );
   const state = gatedState.status === 'ready' ? gatedState.value : null;
   const typeText = describeHarbourType(locale, harbour);
-  const phrases = [harbour.name, typeText, state?.spokenText, state?.nextText];
+  const phrases = [title, typeText, state?.spokenText, state?.nextText];
   return (
     <View
       style={[{ backgroundColor }, isFirstInGroup && styles.first, isLastInGroup && styles.last]}
@@ -62,8 +65,13 @@ export function HarbourRow({
           )}
           <View style={styles.content}>
             <View style={styles.line}>
-              <AppText variant="label" style={styles.name}>
-                {harbour.name}
+              <AppText
+                variant="label"
+                style={
+                  title.length > MAX_UNWRAPPED_TITLE_LENGTH ? styles.wrappingTitle : styles.text
+                }
+              >
+                {title}
               </AppText>
               {state && (
                 <AppText
@@ -117,7 +125,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  name: { flexGrow: 1, flexBasis: '42%', maxWidth: '100%' },
+  wrappingTitle: { flexGrow: 1, flexBasis: '42%', maxWidth: '100%' },
   text: { flexShrink: 1 },
   bar: { paddingTop: 6, paddingBottom: SPACING.xs },
 });

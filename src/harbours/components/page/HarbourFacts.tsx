@@ -45,7 +45,7 @@ export function HarbourFacts({ harbour, boat, date, showsTimes }: HarbourFactsPr
           ))}
         </Section>
       )}
-      <RequirementSection harbour={harbour} boat={boat} />
+      <RequirementSection harbour={harbour} boat={boat} date={date} />
       {(harbour.type === 'drying' || harbour.berthOffsetM !== 0) && (
         <BerthSection harbour={harbour} />
       )}

@@ -123,9 +123,7 @@ function HarbourPage({ harbour, initialDate, renderWindowAction }: HarbourPagePr
       {day?.hasTimes ? (
         <TideCrossSection context={day.context} timeMs={getCursorMs(day)} />
       ) : (
-        harbour.governingLevel && (
-          <RequiredCrossSection boat={clearance} level={harbour.governingLevel} />
-        )
+        <RequiredCrossSection harbour={harbour} boat={clearance} date={date} />
       )}
       {!day?.hasTimes && <SafetyNote harbour={harbour} showsTimes={day !== null} />}
       {day && (

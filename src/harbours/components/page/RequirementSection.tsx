@@ -3,26 +3,29 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/i18n/hooks/useLocale';
+import type { LocalDate } from '@/time/localDate';
 import { ListRow } from '@/ui/components/ListRow';
 import { Section } from '@/ui/components/Section';
 
 import type { BoatClearance } from '../../accessWindow';
-import { computeRequiredHeightM, isOverDraughtLimit } from '../../dayAccess';
+import { isOverDraughtLimit } from '../../dayAccess';
 import { LEVEL_FIELDS, type Harbour } from '../../harbour';
+import { findSufficientHeightM } from '../../page/sufficientHeight';
 import { describeLevel } from '../../ruleText';
 
 interface RequirementSectionProps {
   readonly harbour: Harbour;
   readonly boat: BoatClearance;
+  readonly date: LocalDate;
 }
 
 /** The levels, the draught and the margin, and the height of tide that they add up to. */
-export function RequirementSection({ harbour, boat }: RequirementSectionProps): ReactElement {
+export function RequirementSection({ harbour, boat, date }: RequirementSectionProps): ReactElement {
   const { t } = useTranslation('harbours');
   const locale = useLocale();
   const { formatExactLength } = locale.formatter;
   const { maxDraughtM, berthLevelM, ownFigures, rules, type } = harbour;
-  const requiredHeightM = computeRequiredHeightM(harbour, boat);
+  const requiredHeightM = findSufficientHeightM(harbour, boat, date);
   const hasOtherLimits = rules.length > 0 || type === 'lock' || type === 'gate';
   const hasLevel = LEVEL_FIELDS.some((field) => harbour[field]);
   return (

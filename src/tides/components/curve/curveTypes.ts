@@ -35,6 +35,6 @@ export interface CurveWindow extends Interval {
 export interface CurveAccess {
   /** Sorted, whole windows that overlap the period. */
   readonly windows: readonly CurveWindow[];
-  /** Null where no level is on record. */
+  /** Null draws no line. */
   readonly requiredHeightM: number | null;
 }

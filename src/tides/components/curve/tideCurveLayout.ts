@@ -146,20 +146,20 @@ function placeAccessLabels(
 
   const edgeXs = windows.flatMap(({ startMs, endMs }) => [startMs, endMs]).map(geometry.getX);
   const highWaterLabels = extremes.filter(({ kind }) => kind === 'high').map(placeHighWaterLabel);
-  const requiredText = requiredHeightM !== null && formatter.formatLength(requiredHeightM, 'up');
-  const requiredLabels = requiredText
-    ? placeLevelLabel(
-        geometry,
-        [[t('curve.heightNeeded', { height: requiredText })], [requiredText]],
-        requiredY,
-        'below',
-        highWaterLabels,
-      )
-    : [];
+
+  function placeRequiredLabel(heightM: number): CurveLabel[] {
+    const height = formatter.formatLength(heightM, 'up');
+    const text = t('curve.heightNeeded', { height });
+    const barTop = geometry.height - WINDOW_BAR_INSET - 5;
+    const barArea = { left: 0, right: geometry.width, top: barTop, bottom: geometry.height };
+    const wordings = [[text], text.split(' '), [height]];
+    return placeLevelLabel(geometry, wordings, requiredY, 'below', [...highWaterLabels, barArea]);
+  }
+
   return [
     ...placeWindowLabels(geometry, windows, geometry.height - WINDOW_LABEL_INSET, formatTime),
     ...highWaterLabels,
-    ...requiredLabels,
+    ...(requiredHeightM === null ? [] : placeRequiredLabel(requiredHeightM)),
     ...extremes
       .filter(({ kind }) => kind === 'low')
       .map(placeLowWaterLabel)

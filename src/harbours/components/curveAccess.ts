@@ -3,7 +3,8 @@ import type { LocalDate } from '@/time/localDate';
 import { getDayInterval } from '@/time/zones';
 
 import { getNoTimesReason } from '../harbour';
-import type { HarbourContext } from './harbourContext';
+import type { HarbourContext } from '../page/harbourContext';
+import { findSufficientHeightM } from '../page/sufficientHeight';
 
 /** Undefined when `date` has no times, so that the curve shows the tide alone. */
 export function buildCurveAccess(
@@ -19,5 +20,5 @@ export function buildCurveAccess(
       isApproximate: basis === 'rule',
       isInstant: isLocking,
     }));
-  return { windows, requiredHeightM: calculator.getRequiredHeightM(harbour) };
+  return { windows, requiredHeightM: findSufficientHeightM(harbour, calculator.boat, date) };
 }
