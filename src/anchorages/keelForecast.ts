@@ -13,7 +13,7 @@ import {
 import { computeClearanceM, type KeelSite } from './keelSite';
 
 /** How far ahead of an instant a touch is reported. */
-export const FORECAST_HORIZON_MS = 2 * MS_PER_DAY;
+const FORECAST_HORIZON_MS = 2 * MS_PER_DAY;
 
 /** A longer grounding misses at least one day's tides: the boat is neaped. */
 const MAX_UNNEAPED_DURATION_MS = MS_PER_DAY;

@@ -4,7 +4,7 @@ import { flushUpdates, renderApp } from '../support/renderApp';
 import { createInput, SOLAR_FILES } from './fixtures';
 
 /** High water on the solar tide: 14:00 in France. */
-export const HIGH_WATER_TIME = '2027-06-04T12:00:00Z';
+const HIGH_WATER_TIME = '2027-06-04T12:00:00Z';
 
 export function launchApp(options = {}) {
   return renderApp({ url: '/anchorages', time: HIGH_WATER_TIME, files: SOLAR_FILES, ...options });

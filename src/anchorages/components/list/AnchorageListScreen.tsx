@@ -10,6 +10,7 @@ import { ExpiryNotice } from '@/subscription/components/ExpiryNotice';
 import { SubscribePrompt } from '@/subscription/components/SubscribePrompt';
 import { useSubscriptionStore } from '@/subscription/hooks/useSubscriptionStore';
 import { AllowanceNotice } from '@/tides/components/AllowanceNotice';
+import { Button } from '@/ui/components/Button';
 import { Card } from '@/ui/components/Card';
 import { Divider } from '@/ui/components/Divider';
 import { IconButton } from '@/ui/components/IconButton';
@@ -20,6 +21,7 @@ import { SearchField } from '@/ui/components/SearchField';
 import { SheetScreen } from '@/ui/components/SheetScreen';
 import { StatusView } from '@/ui/components/StatusView';
 import { useColors } from '@/ui/hooks/useColors';
+import { useLayout } from '@/ui/hooks/useLayout';
 import { GUTTER, RADII, SPACING } from '@/ui/theme/metrics';
 
 import type { Anchorage } from '../../anchorage';
@@ -32,15 +34,20 @@ import { EmptyListCard } from './EmptyListCard';
 
 /** A shorter list fits on one screen. */
 const MIN_SEARCHABLE_COUNT = 8;
+/** On a narrower screen a second header button would break the Dutch title in two. */
+const MIN_HEADER_BUTTON_WIDTH = 360;
 
 export function AnchorageListScreen(): ReactElement {
   const { t } = useTranslation('anchorages');
   const isEmpty = useAnchorages().length === 0;
+  const { isCramped, screenWidth } = useLayout();
+  const hasHeaderButton = !isCramped && screenWidth >= MIN_HEADER_BUTTON_WIDTH;
   return (
     <SheetScreen
       title={t('list.title')}
       trailing={
-        !isEmpty && (
+        !isEmpty &&
+        hasHeaderButton && (
           <IconButton icon="add" accessibilityLabel={t('list.add')} onPress={openEditor} />
         )
       }
@@ -51,13 +58,13 @@ export function AnchorageListScreen(): ReactElement {
           <CalculatorLink />
         </ScrollBody>
       ) : (
-        <AnchorageList />
+        <AnchorageList hasAddButton={!hasHeaderButton} />
       )}
     </SheetScreen>
   );
 }
 
-function AnchorageList(): ReactElement {
+function AnchorageList({ hasAddButton }: { hasAddButton: boolean }): ReactElement {
   const { t } = useTranslation('anchorages');
   const backgroundColor = useColors().surface;
   const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
@@ -100,6 +107,9 @@ function AnchorageList(): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             {isUnlocked ? <ListNotices /> : <SubscribePrompt variant="card" />}
+            {query === '' && hasAddButton && (
+              <Button label={t('list.add')} icon="add" onPress={openEditor} />
+            )}
             {query === '' && <CalculatorLink />}
           </View>
         }
