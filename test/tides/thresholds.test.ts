@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createAllowance, predictReducedHeight } from '@/tides/allowance';
 import { findTideExtremes } from '@/tides/extremes';
