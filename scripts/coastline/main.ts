@@ -2,9 +2,17 @@ import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { buildTiles } from './buildTiles';
+import { buildTowns } from './buildTowns';
 import { readSources } from './sources';
 
-const OUTPUT_PATH = join(__dirname, '../../data/coastline/tiles.json');
+const OUTPUT_DIRECTORY = join(__dirname, '../../data/coastline');
+
+/** One entry a line keeps a diff to the entries that changed. */
+function writeRows(fileName: string, rows: string[], [open, close]: string): void {
+  const text = `${open}\n${rows.join(',\n')}\n${close}\n`;
+  writeFileSync(join(OUTPUT_DIRECTORY, fileName), text);
+  console.log(`Wrote ${fileName}: ${rows.length} entries, ${Buffer.byteLength(text)} bytes`);
+}
 
 const inputDirectory = process.argv[2];
 if (!inputDirectory || !existsSync(inputDirectory)) {
@@ -13,9 +21,10 @@ if (!inputDirectory || !existsSync(inputDirectory)) {
   process.exit(1);
 }
 
-const tiles = buildTiles(readSources(inputDirectory));
-// One tile a line keeps a diff to the tiles that changed.
-const rows = Object.entries(tiles).map(([key, tile]) => `"${key}":${JSON.stringify(tile)}`);
-const text = `{\n${rows.join(',\n')}\n}\n`;
-writeFileSync(OUTPUT_PATH, text);
-console.log(`Wrote ${rows.length} tiles, ${text.length} bytes, to ${OUTPUT_PATH}`);
+const sources = readSources(inputDirectory);
+const tileRows = Object.entries(buildTiles(sources)).map(
+  ([key, tile]) => `"${key}":${JSON.stringify(tile)}`,
+);
+const townRows = buildTowns(sources).map((town) => JSON.stringify(town));
+writeRows('tiles.json', tileRows, '{}');
+writeRows('towns.json', townRows, '[]');

@@ -7,12 +7,16 @@ import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
 import { expandBox, unprojectPoint, type WorldBox } from '@/coastline/mercator';
-import type { LayerName } from '@/coastline/tileFormat';
 import { CHART_BOX, DATA_BOX } from '@/coastline/viewport';
 
 import schematicWaterways from '../../data/coastline/schematic-waterways.json';
 
-export type Sources = Record<LayerName, MultiPolygon | MultiLineString>;
+export interface Sources {
+  readonly land: MultiPolygon;
+  readonly flats: MultiPolygon;
+  readonly estuaries: MultiLineString;
+  readonly rivers: MultiLineString;
+}
 
 /** World units, about 30 m. The two land sources overlap by this much, so that they join. */
 const JOIN_OVERLAP = 1e-6;

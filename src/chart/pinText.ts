@@ -1,9 +1,8 @@
 import { describeState } from '@/harbours/accessText';
-import { STATUS_TEXT_COLORS } from '@/harbours/components/statusColors';
+import type { AccessState } from '@/harbours/accessWindow';
 import type { Harbour } from '@/harbours/harbour';
 import type { Locale } from '@/i18n/locale';
 import { estimateTextWidth } from '@/ui/drawings/labelLayout';
-import type { ColorName } from '@/ui/theme/colors';
 
 import type { DayStates, Phase } from './dayStates';
 import { mayHaveTimes } from './harbourClusters';
@@ -12,13 +11,13 @@ import { DETAIL_FONT_SIZE } from './pinLabels';
 /** The second line of a pin's label: "until 09:51". */
 export interface LabelDetail {
   readonly text: string;
-  readonly color: ColorName;
+  readonly status: AccessState['status'];
 }
 
 export function createLabelDetail(locale: Locale, harbour: Harbour, phase: Phase): LabelDetail {
   return {
     text: describeState(locale, harbour, phase.state, phase.startMs, 'label'),
-    color: STATUS_TEXT_COLORS[phase.state.status],
+    status: phase.state.status,
   };
 }
 

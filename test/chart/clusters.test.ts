@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findExpandedViewport, findRevealingViewport } from '@/chart/chartMoves';
 import { buildRingPaths } from '@/chart/clusterRing';

@@ -1,6 +1,8 @@
 import { statSync } from 'node:fs';
 
 import { buildCoastlinePaths, PATH_UNITS_PER_POINT } from '@/coastline/coastlinePaths';
+import { createLabelSpace } from '@/coastline/labelPlacement';
+import { layOutTownLabels } from '@/coastline/placeLabels';
 import { decodeLines, encodeLines } from '@/coastline/tileFormat';
 import { clampViewport, createViewport } from '@/coastline/viewport';
 import { computeDistanceToWaterM, MAX_PIN_DISTANCE_TO_WATER_M } from '@/coastline/waterDistance';
@@ -44,6 +46,17 @@ test.each([
   ['Nantes', { lat: 47.21, lon: -1.54 }],
 ])('a waterway reaches %s, which is land in the coastline', (_name, position) => {
   expect(computeDistanceToWaterM(position)).toBeLessThan(MAX_PIN_DISTANCE_TO_WATER_M);
+});
+
+test('of two towns whose names would overlap, the larger is named', () => {
+  const viewport = createViewport({ lat: 48.64, lon: -2.03 }, 9);
+
+  const names = layOutTownLabels(viewport, TABLET, createLabelSpace(TABLET)).map(
+    ({ text }) => text,
+  );
+
+  expect(names).toContain('Saint-Malo');
+  expect(names).not.toContain('Dinard');
 });
 
 test('tile edges are not drawn as a shore', () => {

@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap' },
   target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, alignItems: 'center' },
   stacked: { flexGrow: 1, gap: 3, paddingTop: 9, paddingBottom: 10 },
-  inline: { flexDirection: 'row', gap: 6, paddingHorizontal: 9 },
+  inline: { flexDirection: 'row', gap: 6, paddingHorizontal: 10 },
   symbols: { justifyContent: 'center' },
   gridCell: { minWidth: '50%', flexGrow: 1, flexDirection: 'row', gap: 6, paddingLeft: SPACING.sm },
 });

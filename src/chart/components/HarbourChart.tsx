@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +19,7 @@ import { clearHarbourSelection, useChartNavigation } from '../hooks/useChartNavi
 import { useChartDay } from '../hooks/useChartTime';
 import { useChartViewport } from '../hooks/useChartViewport';
 import { useDayStates } from '../hooks/useDayStates';
+import { useWindowSize } from '../hooks/useWindowSize';
 import { ChartContent } from './ChartContent';
 import { ChartControls } from './ChartControls';
 import { HarbourSummarySheet } from './HarbourSummarySheet';
@@ -42,7 +43,7 @@ const POSITION_DIGIT_COUNT = 5;
 
 /** The chart with everything that floats over it. It fills the window. */
 export function HarbourChart({ selectedId, isPanelOpen = false }: HarbourChartProps): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const size = useWindowSize();
   const { isWide } = useLayout();
   const safeArea = useSafeAreaInsets();
   const { openScreen } = useChartNavigation();
@@ -55,7 +56,6 @@ export function HarbourChart({ selectedId, isPanelOpen = false }: HarbourChartPr
   const [sheetHeight, setSheetHeight] = useState(INITIAL_HEIGHTS.sheet);
   const sheetExtent = useSharedValue(0);
 
-  const size = { width, height };
   const isSheetOpen = !isWide && selectedHarbour !== null;
   const frame = computeChartFrame({
     size,
@@ -101,10 +101,11 @@ export function HarbourChart({ selectedId, isPanelOpen = false }: HarbourChartPr
         onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
         style={[styles.header, { top: margins.top, left: margins.left, right: margins.right }]}
       >
-        <TopBar width={width - margins.left - margins.right} />
+        <TopBar width={size.width - margins.left - margins.right} />
         {dayStates.status !== 'locked' && (
           <View style={styles.notices}>
-            <ExpiryNotice />
+            {/* A harbour's summary and page have their own. */}
+            {!selectedHarbour && <ExpiryNotice />}
             <AllowanceNotice period={day.period} hasSetupLink={false} />
           </View>
         )}
@@ -134,7 +135,7 @@ export function HarbourChart({ selectedId, isPanelOpen = false }: HarbourChartPr
         <HarbourSummarySheet
           harbourId={selectedHarbour?.id ?? null}
           height={sheetHeight}
-          maxHeight={height - margins.top - TOUCH_TARGET - MIN_CHART_HEIGHT}
+          maxHeight={size.height - margins.top - TOUCH_TARGET - MIN_CHART_HEIGHT}
           extent={sheetExtent}
           onHeightChange={setSheetHeight}
         />

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import { AnchoredView } from '@/coastline/components/AnchoredView';
@@ -23,6 +24,7 @@ interface PinFrameProps {
 
 const PIN_SIZE = TOUCH_TARGET + 2;
 const SELECTED_PIN_SIZE = 64;
+const GROWTH_DURATION_MS = 180;
 
 /** The position, touch target and label that every kind of pin has. */
 export function PinFrame({
@@ -55,9 +57,11 @@ export function PinFrame({
         focusable={isInView}
         {...pressHandlers}
       >
-        <Svg width={side} height={side} viewBox={`${-side / 2} ${-side / 2} ${side} ${side}`}>
-          {children}
-        </Svg>
+        <Animated.View entering={isSelected ? ZoomIn.duration(GROWTH_DURATION_MS) : undefined}>
+          <Svg width={side} height={side} viewBox={`${-side / 2} ${-side / 2} ${side} ${side}`}>
+            {children}
+          </Svg>
+        </Animated.View>
       </PressTarget>
     </AnchoredView>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import Svg from 'react-native-svg';
 
 import { HaloText } from '@/coastline/components/HaloText';
+import { STATUS_TEXT_COLORS } from '@/harbours/components/statusColors';
 
 import {
   DETAIL_FONT_SIZE,
@@ -46,7 +47,7 @@ export function PinLabelView({
           x={x}
           y={lineHeight + DETAIL_LINE_HEIGHT - DESCENT}
           text={detail.text}
-          color={detail.color}
+          color={STATUS_TEXT_COLORS[detail.status]}
           haloColor="background"
           fontSize={DETAIL_FONT_SIZE}
           weight="semibold"

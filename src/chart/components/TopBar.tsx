@@ -67,8 +67,8 @@ export function TopBar({ width }: { readonly width: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 10, pointerEvents: 'box-none' },
-  destinations: { marginRight: 'auto', paddingHorizontal: SPACING.sm, borderRadius: RADII.round },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, pointerEvents: 'box-none' },
+  destinations: { marginRight: 'auto', paddingHorizontal: SPACING.xs, borderRadius: RADII.round },
   search: { flex: 1, borderRadius: RADII.round },
   wideSearch: { maxWidth: 260 },
   field: {

@@ -6,15 +6,21 @@ import { AppText } from '@/ui/components/AppText';
 import { useColors } from '@/ui/hooks/useColors';
 import { RADII } from '@/ui/theme/metrics';
 
+interface AttributionProps {
+  /** Adds the credit for town names. */
+  readonly hasTowns?: boolean;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
 /** The ODbL requires this credit wherever the coastline is shown. */
-export function Attribution({ style }: { readonly style?: StyleProp<ViewStyle> }): ReactElement {
+export function Attribution({ hasTowns = false, style }: AttributionProps): ReactElement {
   const { t } = useTranslation('coastline');
   const backgroundColor = useColors().overlayBackground;
   return (
     <View style={[styles.frame, style]}>
       <View style={[styles.background, { backgroundColor }]} />
       <AppText variant="caption" color="textSecondary" allowFontScaling={false} style={styles.text}>
-        {t('attribution')}
+        {hasTowns ? `${t('attribution')}, GeoNames` : t('attribution')}
       </AppText>
     </View>
   );

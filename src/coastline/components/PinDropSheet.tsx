@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Position } from '@/geo/position';
 import { useLocale } from '@/i18n/hooks/useLocale';
+import type { Language } from '@/i18n/languages';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { ModalSheet } from '@/ui/components/ModalSheet';
@@ -14,8 +15,8 @@ import { GUTTER, SPACING } from '@/ui/theme/metrics';
 import { useViewportController } from '../hooks/useViewportController';
 import { createLabelSpace } from '../labelPlacement';
 import { unprojectPoint } from '../mercator';
-import { layOutPlaceLabels } from '../placeLabels';
-import { createViewport, DEFAULT_VIEWPORT, isOnChart, type Size } from '../viewport';
+import { layOutPlaceLabels, layOutTownLabels, type PlaceLabel } from '../placeLabels';
+import { createViewport, DEFAULT_VIEWPORT, isOnChart, type Size, type Viewport } from '../viewport';
 import { Attribution } from './Attribution';
 import { Crosshair } from './Crosshair';
 import { InteractiveCoastlineView } from './InteractiveCoastlineView';
@@ -56,14 +57,13 @@ function PinDropContent({
     size,
   );
   const { viewport, liveViewport } = controller;
+  const labels = layOutLabels(viewport, size, language);
   return (
     <>
       <View style={styles.frame}>
         <View style={styles.centred}>
           <InteractiveCoastlineView controller={controller}>
-            <PlaceNames
-              labels={layOutPlaceLabels(viewport, size, language, createLabelSpace(size))}
-            />
+            <PlaceNames labels={labels} />
           </InteractiveCoastlineView>
         </View>
         <View style={styles.centred}>
@@ -72,7 +72,7 @@ function PinDropContent({
         <View style={styles.zoomControl}>
           <ZoomControl controller={controller} focus={{ x: size.width / 2, y: size.height / 2 }} />
         </View>
-        <Attribution style={styles.attribution} />
+        <Attribution hasTowns style={styles.attribution} />
       </View>
       <View style={[styles.footer, { paddingBottom }]}>
         <View>
@@ -90,6 +90,15 @@ function PinDropContent({
       </View>
     </>
   );
+}
+
+/** This chart has no harbour pins as landmarks, so it names the towns. */
+function layOutLabels(viewport: Viewport, size: Size, language: Language): PlaceLabel[] {
+  const space = createLabelSpace(size);
+  return [
+    ...layOutPlaceLabels(viewport, size, language, space),
+    ...layOutTownLabels(viewport, size, space),
+  ];
 }
 
 const styles = StyleSheet.create({

@@ -6,12 +6,12 @@ import type { PlaceLabel } from '../placeLabels';
 import { AnchoredView } from './AnchoredView';
 import { PlaceName } from './PlaceName';
 
-/** The names of seas, regions and islands on an interactive chart. */
+/** The names of seas, regions, islands and towns on an interactive chart. */
 export function PlaceNames({ labels }: { readonly labels: readonly PlaceLabel[] }): ReactElement {
   return (
     <View aria-hidden style={styles.layer}>
       {labels.map((label) => (
-        <AnchoredView key={label.text} point={label.point} size={label.size}>
+        <AnchoredView key={`${label.text} ${label.point.x}`} point={label.point} size={label.size}>
           <Svg {...label.size}>
             <PlaceName
               label={label}
