@@ -7,7 +7,7 @@ import { describeReason, describeState, describeWindow } from '../accessText';
 import type { AccessState } from '../accessWindow';
 import type { Harbour } from '../harbour';
 
-export interface HarbourRowState {
+interface HarbourRowState {
   readonly status: AccessState['status'];
   /** "Until 09:51". */
   readonly stateText: string;

@@ -19,7 +19,7 @@ export interface HarbourIndexEntry {
   readonly distanceNm: number;
 }
 
-export type HarbourGroup = 'favourites' | 'nearby' | 'others';
+type HarbourGroup = 'favourites' | 'nearby' | 'others';
 
 export type HarbourListItem =
   | { readonly kind: 'heading'; readonly group: HarbourGroup; readonly isOnlyGroup: boolean }

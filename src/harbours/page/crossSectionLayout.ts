@@ -4,7 +4,7 @@ import { clamp } from '@/ui/drawings/labelLayout';
 import type { BoatClearance } from '../accessWindow';
 
 /** All values are points, except the scale. */
-export interface CrossSectionLayout {
+interface CrossSectionLayout {
   readonly pointsPerMetre: number;
   readonly boatX: number;
   readonly waterlineY: number;

@@ -4,7 +4,7 @@ import { findTideState } from '@/tides/extremes';
 import type { GoverningLevel } from '../harbour';
 import type { HarbourContext } from './harbourContext';
 
-export interface CrossSectionState {
+interface CrossSectionState {
   readonly level: GoverningLevel;
   readonly heightM: number;
   readonly isRising: boolean;

@@ -2,7 +2,7 @@ import type { Locale } from '@/i18n/locale';
 
 import type { Harbour } from '../harbour';
 
-export interface SourceRow {
+interface SourceRow {
   readonly title: string;
   /** "Figaro Nautisme, 2021". */
   readonly citation: string;

@@ -7,7 +7,7 @@ export interface Box {
 }
 
 /** A label's position and size along one axis. */
-export interface LabelSpan {
+interface LabelSpan {
   readonly centre: number;
   readonly size: number;
 }

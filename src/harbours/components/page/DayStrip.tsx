@@ -37,7 +37,7 @@ interface DayButtonProps {
 }
 
 const MIN_CELL_WIDTH = 50;
-const CRAMPED_CELL_WIDTH = 60;
+const CRAMPED_CELL_WIDTH = 72;
 const MAX_FONT_SCALE = 1.3;
 
 /** A page of consecutive days that contains `date`, and the calendar for any other. */

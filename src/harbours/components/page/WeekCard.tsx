@@ -21,7 +21,7 @@ interface WeekCardProps {
 const AXIS_HOURS = ['00', '06', '12', '18', '24'];
 const AXIS_LABEL_WIDTH = 24;
 const DATE_COLUMN_WIDTH = 62;
-const COEFFICIENT_COLUMN_WIDTH = 46;
+const COEFFICIENT_COLUMN_WIDTH = 50;
 /** Larger text would leave no room for the bars. Each row has a spoken equivalent. */
 const MAX_FONT_SCALE = 1.4;
 

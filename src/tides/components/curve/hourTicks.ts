@@ -2,7 +2,7 @@ import { MINUTES_PER_HOUR, MS_PER_HOUR } from '@/time/durations';
 import type { Interval } from '@/time/intervals';
 import { getWallMinute } from '@/time/zones';
 
-export interface HourTick {
+interface HourTick {
   readonly timeMs: number;
   readonly wallMinute: number;
 }
