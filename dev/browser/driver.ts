@@ -32,7 +32,7 @@ export async function openApp(
   browser: Browser,
   baseUrl: string,
   { url = '/', width = 390, height = 844, ...options }: PageOptions = {},
-): Promise<{ page: Page; errors: string[] }> {
+): Promise<{ page: Page; errors: string[]; requestUrls: string[] }> {
   const page = await browser.newPage({
     viewport: { width, height },
     deviceScaleFactor: 2,
@@ -44,6 +44,8 @@ export async function openApp(
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+  const requestUrls: string[] = [];
+  page.on('request', (request) => requestUrls.push(request.url()));
   // A dev server must not reload the page during a journey.
   await page.routeWebSocket(/.*/, () => undefined);
 
@@ -58,7 +60,7 @@ export async function openApp(
     .catch((error) => {
       throw new Error(`The app did not start: ${errors.join('\n')}`, { cause: error });
     });
-  return { page, errors };
+  return { page, errors, requestUrls };
 }
 
 /** Imitates the system text size, which browsers do not pass to the app. */

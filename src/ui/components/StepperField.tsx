@@ -24,7 +24,9 @@ interface StepperFieldProps<Values extends FieldValues, Output> extends FormFiel
   unit: string;
 }
 
-const INPUT_WIDTH = 52;
+const CHARACTER_WIDTH = 13;
+const MIN_CHARACTER_COUNT = 4;
+const MAX_CHARACTER_COUNT = 7;
 
 /** A number that can be stepped or typed. */
 export function StepperField<Values extends FieldValues, Output>({
@@ -43,6 +45,12 @@ export function StepperField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+
+  const characterCount = Math.min(
+    Math.max(value.length + 1, MIN_CHARACTER_COUNT),
+    MAX_CHARACTER_COUNT,
+  );
+  const inputWidth = characterCount * CHARACTER_WIDTH * fontScale;
 
   function applyStep(direction: 1 | -1): void {
     playSelectionHaptic();
@@ -75,7 +83,7 @@ export function StepperField<Values extends FieldValues, Output>({
             style={[
               styles.input,
               {
-                width: INPUT_WIDTH * fontScale,
+                width: inputWidth,
                 color: error ? colors.closedText : colors.textPrimary,
               },
             ]}
