@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createAccessCalculator } from '@/harbours/accessCalculator';
 import { createLocale } from '@/i18n/locale';
