@@ -1,6 +1,6 @@
 import type { Anchorage } from '@/anchorages/anchorage';
 import { findGroundings, getGroundingInterval } from '@/anchorages/groundings';
-import { createKeelSite, type KeelSiteContext } from '@/anchorages/keelSite';
+import { createAnchorageSite, type KeelSiteContext } from '@/anchorages/keelSite';
 import type { AccessCalculator } from '@/harbours/accessCalculator';
 import type { AccessWindow } from '@/harbours/accessWindow';
 import { findDepartureIntervals } from '@/harbours/departureIntervals';
@@ -78,7 +78,7 @@ function createHarbourSource(harbour: Harbour, calculator: AccessCalculator): Ev
 }
 
 function createAnchorageSource(anchorage: Anchorage, context: EventContext): EventSource | null {
-  const site = createKeelSite(anchorage, context);
+  const site = createAnchorageSite(anchorage, context);
   if (site === null) return null;
   return {
     name: anchorage.name,

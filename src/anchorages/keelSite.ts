@@ -5,6 +5,7 @@ import { predictHeight } from '@/tides/heights';
 import type { TideModel } from '@/tides/tideModel';
 
 import type { AnchorageInput, DepthMeasurement } from './anchorage';
+import { isBehindDam } from './proposal/basins';
 
 /** Everything that determines the water under one boat's keel at one place. */
 export interface KeelSite {
@@ -25,6 +26,14 @@ export interface KeelSiteContext {
 
 export type KeelSiteInput = DepthMeasurement &
   Pick<AnchorageInput, 'referencePointId' | 'draughtChoice'>;
+
+/** Null without tide data, and behind a dam, where no reference point predicts the level. */
+export function createAnchorageSite(
+  anchorage: AnchorageInput,
+  context: KeelSiteContext,
+): KeelSite | null {
+  return isBehindDam(anchorage) ? null : createKeelSite(anchorage, context);
+}
 
 /** Null when the catalogue has no such reference point. */
 export function createKeelSite(

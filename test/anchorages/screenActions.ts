@@ -37,3 +37,9 @@ export async function enterText(label, text) {
 export function listAnchorages(app) {
   return app.stores.anchorageStore.anchorages.getValue();
 }
+
+export async function chooseTime(opener, time) {
+  await pressControl(opener);
+  await enterText('Time', time);
+  await pressControl('Done');
+}

@@ -7,10 +7,17 @@ import {
   CHART_SOURCES,
   DEPTH_RANGE,
   hasSounderOffset,
+  isSounding,
   SOUNDER_OFFSET_RANGE,
   type DepthMeasurement,
   type DepthSource,
 } from '../anchorage';
+
+/**
+ * Where `measuredAtMs` comes from. `typed`: the minute at which the depth was last typed.
+ * `unconfirmed`: the saved time of a sounding whose depth has since been edited.
+ */
+const TIME_SOURCES = ['typed', 'chosen', 'saved', 'unconfirmed'] as const;
 
 /** The fields that the editor and the calculator share. Lengths are text in the user's unit. */
 export interface MeasurementFormValues {
@@ -18,8 +25,7 @@ export interface MeasurementFormValues {
   depth: string;
   sounderOffset: string;
   measuredAtMs: number;
-  /** Until the user sets the time, it is the minute at which the depth was last typed. */
-  isTimeFixed: boolean;
+  timeSource: (typeof TIME_SOURCES)[number];
 }
 
 /** Above the rounding of a field in feet, and below the smallest edit of one in metres. */
@@ -29,7 +35,7 @@ export function createBlankMeasurementValues(
   depthSource: DepthSource,
   nowMs: number,
 ): MeasurementFormValues {
-  return { depthSource, depth: '', sounderOffset: '', measuredAtMs: nowMs, isTimeFixed: false };
+  return { depthSource, depth: '', sounderOffset: '', measuredAtMs: nowMs, timeSource: 'typed' };
 }
 
 export function createMeasurementValues(
@@ -43,7 +49,7 @@ export function createMeasurementValues(
       ? formatter.formatLengthInput(sounderOffsetM, 'nearest')
       : '',
     measuredAtMs: Date.parse(measuredAt),
-    isTimeFixed: true,
+    timeSource: isSounding(depthSource) ? 'saved' : 'typed',
   };
 }
 
@@ -53,6 +59,8 @@ export function createMeasurementSchema(
   nowMs: number,
   saved: DepthMeasurement | null,
 ): z.ZodType<DepthMeasurement, MeasurementFormValues> {
+  const t = locale.i18n.getFixedT(null, 'anchorages');
+
   function createLengthSchema(range: LengthRange, savedM = NaN): z.ZodType<number, string> {
     return createLengthFieldSchema(locale, range).transform((valueM) =>
       Math.abs(valueM - savedM) < UNCHANGED_TOLERANCE_M ? savedM : valueM,
@@ -64,11 +72,12 @@ export function createMeasurementSchema(
     depth: createLengthSchema(DEPTH_RANGE, saved?.measuredDepthM),
     sounderOffset: z.string().transform(() => 0),
     measuredAtMs: z.number(),
-    isTimeFixed: z.boolean(),
+    timeSource: z.enum(TIME_SOURCES),
   });
   const fromSurface = charted.extend({
     depthSource: z.literal('surface'),
-    measuredAtMs: z.number().max(nowMs, locale.i18n.getFixedT(null, 'anchorages')('depth.future')),
+    measuredAtMs: z.number().max(nowMs, t('depth.future')),
+    timeSource: z.enum(TIME_SOURCES).exclude(['unconfirmed'], t('depth.timeRequired')),
   });
   const fromSounder = fromSurface.extend({
     depthSource: z.enum(['transducer', 'keel']),

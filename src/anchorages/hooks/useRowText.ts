@@ -6,7 +6,7 @@ import { useNowMs } from '@/time/hooks/useClock';
 import type { Tone } from '@/ui/theme/tones';
 
 import type { Anchorage } from '../anchorage';
-import { createKeelSite } from '../keelSite';
+import { createAnchorageSite } from '../keelSite';
 import { summarizeKeel } from '../keelSummary';
 import { describeNextChange } from '../text/keelText';
 import { useKeelSiteContext } from './useKeelSiteContext';
@@ -26,13 +26,15 @@ export function useRowText(anchorage: Anchorage): RowText {
   const context = useKeelSiteContext();
   const nowMs = useNowMs();
   const gated = useGated((): RowText | null => {
-    const site = createKeelSite(anchorage, context);
+    const site = createAnchorageSite(anchorage, context);
     if (!site) return null;
     const summary = summarizeKeel(site, nowMs);
     const { status, clearanceM, nextChangeMs } = summary;
     const hasClearance = status === 'afloat';
+    const nextChange = describeNextChange(locale, summary, { timeZone: site.timeZone, nowMs });
+    const isBoardUp = site.draughtM < context.boat.keelDraughtM;
     return {
-      detail: describeNextChange(locale, summary, { timeZone: site.timeZone, nowMs }),
+      detail: isBoardUp ? `${t('draught.board')} · ${nextChange}` : nextChange,
       figure: hasClearance
         ? locale.formatter.formatLength(clearanceM, 'down')
         : t(`state.${status}`),

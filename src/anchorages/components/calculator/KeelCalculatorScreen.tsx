@@ -4,6 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DRAUGHT_RANGE } from '@/boat/boat';
+import { createLengthFieldSchema } from '@/i18n/fieldSchemas';
 import { useLocale } from '@/i18n/hooks/useLocale';
 import { useObservable } from '@/storage/hooks/useObservable';
 import { ExpiryNotice } from '@/subscription/components/ExpiryNotice';
@@ -48,7 +50,11 @@ export function KeelCalculatorScreen(): ReactElement {
     resolver: zodResolver(schema),
   });
   const { control } = form;
-  const calculation = schema.safeParse(useWatch({ control })).data;
+  const values = useWatch({ control });
+  const calculation = schema.safeParse(values).data;
+  const typedDraughtM = createLengthFieldSchema(locale, DRAUGHT_RANGE).safeParse(
+    values.draught,
+  ).data;
   const point = pointId === undefined ? null : catalogue.getPoint(pointId);
   const input = calculation && point && convertCalculation(calculation, point.id, boat);
   const timeMs = chosenMs ?? nowMs;
@@ -99,7 +105,7 @@ export function KeelCalculatorScreen(): ReactElement {
       >
         <ExpiryNotice />
         <ReferencePointSection position={null} point={point} onChange={setPointId} />
-        <DepthSection point={point} draughtM={boat.keelDraughtM} />
+        <DepthSection point={point} draughtM={typedDraughtM ?? boat.keelDraughtM} />
         <Section>
           <TextField
             control={control}

@@ -16,10 +16,11 @@ import { useKeelForecast } from '../../hooks/useKeelForecast';
 import { useKeelSiteContext } from '../../hooks/useKeelSiteContext';
 import { useTemporaryTime } from '../../hooks/useTemporaryTime';
 import { computeKeelState, getHorizon } from '../../keelForecast';
-import { createKeelSite } from '../../keelSite';
+import { createAnchorageSite } from '../../keelSite';
+import { isBehindDam } from '../../proposal/basins';
 import { openEditor } from '../navigation';
 import { AnchorageActions } from './AnchorageActions';
-import { AnchorageNotices } from './AnchorageNotices';
+import { BoardRemovedNotice } from './BoardRemovedNotice';
 import { CurveCard } from './CurveCard';
 import { DepthOutlookSection } from './DepthOutlookSection';
 import { GroundingCard } from './GroundingCard';
@@ -45,7 +46,7 @@ export function AnchoragePage({ anchorage, alertButton }: AnchoragePageProps): R
   const [chosenMs, setChosenMs] = useTemporaryTime();
   const [scrubbedMs, setScrubbedMs] = useTemporaryTime();
   const timeMs = chosenMs ?? nowMs;
-  const gated = useKeelForecast(() => createKeelSite(anchorage, siteContext), timeMs);
+  const gated = useKeelForecast(() => createAnchorageSite(anchorage, siteContext), timeMs);
   const forecast = gated.status === 'ready' ? gated.value : null;
   const state = forecast && computeKeelState(forecast, timeMs);
   const isScrubbed = forecast && scrubbedMs !== null && containsTime(forecast.period, scrubbedMs);
@@ -58,19 +59,21 @@ export function AnchoragePage({ anchorage, alertButton }: AnchoragePageProps): R
     setScrubbedMs(null);
   }
 
-  const hero = point ? (
-    <GatedContent gated={gated}>
-      {(value) => <KeelHero forecast={value} timeMs={cursorMs} onSelectTime={selectTime} />}
-    </GatedContent>
-  ) : (
-    <StatusView
-      icon="warning"
-      tone="warning"
-      title={t('state.noTideData')}
-      message={t('detail.missingPointMessage')}
-      action={{ label: t('detail.edit'), onPress: () => openEditor(anchorage.id) }}
-    />
-  );
+  const isDammed = isBehindDam(anchorage);
+  const hero =
+    point && !isDammed ? (
+      <GatedContent gated={gated}>
+        {(value) => <KeelHero forecast={value} timeMs={cursorMs} onSelectTime={selectTime} />}
+      </GatedContent>
+    ) : (
+      <StatusView
+        icon="warning"
+        tone="warning"
+        title={t('state.noTideData')}
+        message={t(isDammed ? 'point.behindDam' : 'detail.missingPointMessage')}
+        action={{ label: t('detail.edit'), onPress: () => openEditor(anchorage.id) }}
+      />
+    );
 
   return (
     <PageScreen
@@ -79,7 +82,7 @@ export function AnchoragePage({ anchorage, alertButton }: AnchoragePageProps): R
       trailing={<AnchorageActions anchorage={anchorage} />}
       hero={hero}
     >
-      <AnchorageNotices anchorage={anchorage} />
+      {draughtChoice !== anchorage.draughtChoice && <BoardRemovedNotice />}
       {forecast && state && (
         <>
           <NeapingNotice forecast={forecast} timeMs={timeMs} />

@@ -21,16 +21,19 @@ export function DepthOutlookSection({
   const nowMs = useNowMs();
   const isNow = timeMs === nowMs;
   const { minDepthM, maxDepthM, minAnchoringDepthM } = computeDepthOutlook(site, timeMs);
-  const minClearanceM = Math.max(0, minDepthM - site.draughtM);
+  const minClearanceM = minDepthM - site.draughtM;
   const time = formatDayTime(timeMs, site.timeZone, nowMs);
   return (
     <Section title={isNow ? t('depths.title') : t('depths.titleFrom', { time })}>
       <ListRow
         title={t('depths.minClearance')}
-        value={formatLength(minClearanceM, 'down')}
+        value={minClearanceM < 0 ? t('state.aground') : formatLength(minClearanceM, 'down')}
         valueColor={minClearanceM > site.marginM ? undefined : 'warningText'}
       />
-      <ListRow title={t('depths.min')} value={formatLength(minDepthM, 'down')} />
+      <ListRow
+        title={t('depths.min')}
+        value={minDepthM === 0 ? t('state.dry') : formatLength(minDepthM, 'down')}
+      />
       {/* Rounded up, because it sets the length of cable to let out. */}
       <ListRow title={t('depths.max')} value={formatLength(maxDepthM, 'up')} />
       <ListRow

@@ -21,6 +21,7 @@ import type { AnchorageDraft } from '../../forms/anchorageDraft';
 import { createAnchorageFormSchema, createAnchorageFormValues } from '../../forms/anchorageForm';
 import { useAnchorages } from '../../hooks/useAnchorages';
 import { useAnchorageStore } from '../../hooks/useAnchorageStore';
+import { isBehindDam } from '../../proposal/basins';
 import { proposeReferencePoint, selectProposedPointId } from '../../proposal/proposeReferencePoint';
 import { DepthSection } from './DepthSection';
 import { DraughtSection } from './DraughtSection';
@@ -105,7 +106,10 @@ export function AnchorageForm({ draft }: { draft: AnchorageDraft }): ReactElemen
           error={errors.referencePointId?.message}
           onChange={(id) => setValue('referencePointId', id, USER_EDIT)}
         />
-        <DepthSection point={point} draughtM={getDraughtM(boat, draughtChoice)} />
+        <DepthSection
+          point={position && isBehindDam(position) ? null : point}
+          draughtM={getDraughtM(boat, draughtChoice)}
+        />
         <DraughtSection
           choice={draughtChoice}
           error={errors.draughtChoice?.message}

@@ -3,23 +3,22 @@ import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/i18n/hooks/useLocale';
-import { useClock, useNowMs } from '@/time/hooks/useClock';
+import { useClock } from '@/time/hooks/useClock';
 import type { ReferencePoint } from '@/tides/referencePointSchema';
-import { Notice } from '@/ui/components/Notice';
 import { Section } from '@/ui/components/Section';
 import { TextField } from '@/ui/components/TextField';
 
 import { CHART_SOURCES, hasSounderOffset, isSounding, SOUNDING_SOURCES } from '../../anchorage';
 import type { MeasurementFormValues } from '../../forms/measurementForm';
 import { useMeasurementFields } from '../../hooks/useMeasurementFields';
-import { describeMoment } from '../../text/momentText';
 import { MomentRow } from '../MomentRow';
 import { ChoiceRow } from './ChoiceRow';
 import { DerivedLevelNotice } from './DerivedLevelNotice';
+import { SoundingTimeChoice } from './SoundingTimeChoice';
 
 interface DepthSectionProps {
   readonly point: ReferencePoint | null;
-  /** The initial keel depth for a sounder that reads from the keel. */
+  /** The proposed keel depth for a sounder that reads from the keel. */
   readonly draughtM: number;
 }
 
@@ -28,11 +27,10 @@ export function DepthSection({ point, draughtM }: DepthSectionProps): ReactEleme
   const { t } = useTranslation('anchorages');
   const locale = useLocale();
   const clock = useClock();
-  const nowMs = useNowMs();
   const { control } = useFormContext<MeasurementFormValues>();
-  const { errors, defaultValues } = useFormState({ control });
+  const { errors } = useFormState({ control });
   const { values, changeSource, changeTime } = useMeasurementFields(draughtM);
-  const { depthSource, measuredAtMs } = values;
+  const { depthSource, measuredAtMs, timeSource } = values;
   const timeZone = point?.tz ?? clock.getTimeZone();
   const isSounded = isSounding(depthSource);
   const lengthProps = {
@@ -41,13 +39,6 @@ export function DepthSection({ point, draughtM }: DepthSectionProps): ReactEleme
     keyboardType: 'decimal-pad',
     isShort: true,
   } as const;
-  // A new depth with the old time would give a wrong level; a corrected typo keeps that time.
-  const mayHaveStaleTime =
-    isSounded &&
-    defaultValues?.isTimeFixed === true &&
-    (values.depth !== defaultValues.depth || depthSource !== defaultValues.depthSource) &&
-    measuredAtMs === defaultValues.measuredAtMs &&
-    measuredAtMs < nowMs;
 
   return (
     <>
@@ -80,7 +71,15 @@ export function DepthSection({ point, draughtM }: DepthSectionProps): ReactEleme
             hint={t('depth.offsetHint')}
           />
         )}
-        {isSounded && (
+        {isSounded && timeSource === 'unconfirmed' && (
+          <SoundingTimeChoice
+            savedMs={measuredAtMs}
+            timeZone={timeZone}
+            error={errors.timeSource?.message}
+            onSelect={changeTime}
+          />
+        )}
+        {isSounded && timeSource !== 'unconfirmed' && (
           <MomentRow
             label={t('depth.measuredAt')}
             timeMs={measuredAtMs}
@@ -90,16 +89,6 @@ export function DepthSection({ point, draughtM }: DepthSectionProps): ReactEleme
           />
         )}
       </Section>
-      {mayHaveStaleTime && (
-        <Notice
-          icon="time"
-          title={t('depth.staleTimeTitle')}
-          message={t('depth.staleTimeMessage', {
-            moment: describeMoment(locale, measuredAtMs, { timeZone, nowMs }),
-          })}
-          onPress={() => changeTime(null)}
-        />
-      )}
       {point && <DerivedLevelNotice point={point} values={values} />}
     </>
   );

@@ -136,7 +136,7 @@ export const anchorages = {
     ambiguous: 'The tide differs a lot between the points near here. Choose the one on your water.',
     outOfRange: 'No reference point is near this position. A distant one may be far out.',
     behindDam:
-      'This water is behind a dam, so its level does not follow the sea’s tide. Do not rely on depths or times here.',
+      'This water is behind a dam, so its level does not follow the sea’s tide. Halftide gives no depths or times here.',
   },
   depth: {
     title: 'Depth',
@@ -163,10 +163,11 @@ export const anchorages = {
     offsetHint: 'Below the waterline',
     measuredAt: 'Measured',
     future: 'This time is in the future. Choose when you took the sounding.',
-    staleTimeTitle: 'A new sounding?',
-    staleTimeMessage: 'It will be saved as measured {{moment}}. Tap to set the time to now.',
+    timeQuestion: 'When did you measure this depth?',
+    justNow: 'Just now',
+    timeRequired: 'Choose “Just now” for a new sounding, or the earlier time for a correction.',
     tideThen: 'The tide was {{height}} at {{point}}.',
-    levelLocked: 'The sounding is saved. Subscribe to see the seabed level that it gives.',
+    levelLocked: 'You can save this sounding. Subscribe to see the seabed level that it gives.',
   },
   calculator: {
     title: 'Quick calculation',

@@ -37,9 +37,9 @@ export const anchorages: Translation<typeof english> = {
     afloat: 'À flot pendant 48\u00a0h',
     touches: 'Touche {{when}}',
     touchesIn: 'Touche dans {{duration}}',
-    touchesAgain: 'Retouche {{when}}',
+    touchesAgain: 'Touche encore {{when}}',
     refloats: 'Déséchoue {{when}}',
-    neverRefloats: 'Ne flotte plus',
+    neverRefloats: 'Ne déséchoue pas',
     agroundFor: 'Échoué encore {{duration}}',
     agroundPastHorizon: 'Échoué plus de 48\u00a0h',
     agroundPastYear: 'Aucune marée assez haute d’ici un an',
@@ -69,7 +69,7 @@ export const anchorages: Translation<typeof english> = {
     duration: 'Échoué',
     refloats: 'Déséchoue',
     overYear: '> 1 an',
-    marginReached: 'Pied de pilote de {{margin}} atteint {{when}}',
+    marginReached: 'Pied de pilote de {{margin}} entamé {{when}}',
     marginRegained: 'Pied de pilote de {{margin}} retrouvé {{when}}',
     marginMissing: 'Moins que votre pied de pilote de {{margin}} pendant 48\u00a0h',
     marginKept: 'Pied de pilote de {{margin}} conservé pendant 48\u00a0h',
@@ -142,7 +142,7 @@ export const anchorages: Translation<typeof english> = {
       'La marée diffère beaucoup entre les points voisins. Choisissez celui de votre plan d’eau.',
     outOfRange: 'Aucun point de référence n’est proche. Un point éloigné peut être très inexact.',
     behindDam:
-      'Ce plan d’eau est derrière un barrage\u00a0: son niveau ne suit pas la marée. Ne vous fiez ici ni aux profondeurs ni aux heures.',
+      'Ce plan d’eau est derrière un barrage\u00a0: son niveau ne suit pas la marée. Halftide n’y donne ni profondeurs ni heures.',
   },
   depth: {
     title: 'Profondeur',
@@ -155,7 +155,7 @@ export const anchorages: Translation<typeof english> = {
       transducer: 'Capteur',
       keel: 'Quille',
       chartedDepth: 'Profondeur',
-      dryingHeight: 'Découvrante',
+      dryingHeight: 'Découvrant',
     },
     reading: {
       surface: 'Profondeur mesurée',
@@ -169,11 +169,12 @@ export const anchorages: Translation<typeof english> = {
     offsetHint: 'Sous la flottaison',
     measuredAt: 'Mesurée',
     future: 'Cette heure est dans le futur. Indiquez quand vous avez sondé.',
-    staleTimeTitle: 'Une nouvelle sonde\u00a0?',
-    staleTimeMessage:
-      'Heure de mesure enregistrée\u00a0: {{moment}}. Touchez pour prendre l’heure actuelle.',
+    timeQuestion: 'Quand avez-vous pris cette sonde\u00a0?',
+    justNow: 'À l’instant',
+    timeRequired:
+      'Choisissez «\u00a0À l’instant\u00a0» pour une nouvelle sonde, ou l’ancienne heure pour une correction.',
     tideThen: 'La hauteur d’eau était de {{height}} ({{point}}).',
-    levelLocked: 'La sonde est enregistrée. Abonnez-vous pour voir la cote du fond.',
+    levelLocked: 'La sonde sera enregistrée. Abonnez-vous pour voir la cote du fond.',
   },
   calculator: {
     title: 'Calcul rapide',
