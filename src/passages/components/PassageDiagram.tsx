@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ClipPath, Defs, G, Line, Path, Rect } from 'react-native-svg';
+import { Defs, G, Line, Path, Rect } from 'react-native-svg';
 
 import { describeWindow } from '@/harbours/accessText';
 import { useLocale } from '@/i18n/hooks/useLocale';
 import type { Interval } from '@/time/intervals';
 import { AppText } from '@/ui/components/AppText';
 import { Card } from '@/ui/components/Card';
+import { ClipShape } from '@/ui/drawings/ClipShape';
 import { Drawing } from '@/ui/drawings/Drawing';
 import { estimateTextWidth } from '@/ui/drawings/labelLayout';
 import { SvgLabel } from '@/ui/drawings/SvgLabel';
@@ -146,16 +147,16 @@ interface LaneProps {
 function Lane({ y, width, window, chosen, label }: LaneProps): ReactElement {
   const colors = useColors();
   const clipId = useSvgId();
-  const track = { y, width, height: LANE_HEIGHT, rx: LANE_HEIGHT / 2 };
+  const radius = LANE_HEIGHT / 2;
+  const arc = `A${radius} ${radius} 0 0 1`;
+  const trackPath = `M${radius} ${y}H${width - radius}${arc} ${width - radius} ${y + LANE_HEIGHT}H${radius}${arc} ${radius} ${y}Z`;
   const chosenWidth = chosen.right - chosen.left;
   return (
     <G>
       <Defs>
-        <ClipPath id={clipId}>
-          <Rect {...track} />
-        </ClipPath>
+        <ClipShape id={clipId} path={trackPath} />
       </Defs>
-      <Rect {...track} fill={colors.surfaceVariant} />
+      <Path d={trackPath} fill={colors.surfaceVariant} />
       <G clipPath={`url(#${clipId})`}>
         <Rect
           x={window.left}

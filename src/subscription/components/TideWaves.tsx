@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { ClipPath, Defs, Path, Rect } from 'react-native-svg';
+import Svg, { Defs, Path } from 'react-native-svg';
 
 import { Icon } from '@/ui/components/Icon';
+import { ClipShape } from '@/ui/drawings/ClipShape';
 import { DashedLine } from '@/ui/drawings/DashedLine';
 import { useSvgId } from '@/ui/drawings/useSvgId';
 import { VerticalGradient } from '@/ui/drawings/VerticalGradient';
@@ -34,9 +35,7 @@ export function TideWaves({ isLocked }: { isLocked: boolean }): ReactElement {
             topY={12}
             bottomY={THRESHOLD_Y}
           />
-          <ClipPath id={`${id}clip`}>
-            <Rect width={WIDTH} height={THRESHOLD_Y} />
-          </ClipPath>
+          <ClipShape id={`${id}clip`} path={`M0 0H${WIDTH}V${THRESHOLD_Y}H0Z`} />
         </Defs>
         <Path d={WAVE_PATH} fill={colors.waterGradient[0]} />
         {!isLocked && <Path d={WAVE_PATH} fill={`url(#${id}band)`} clipPath={`url(#${id}clip)`} />}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
+import { Defs, G, Path, Rect } from 'react-native-svg';
 
 import { useColors } from '../hooks/useColors';
+import { ClipShape } from './ClipShape';
 import { useSvgId } from './useSvgId';
 
 interface MarginHatchProps {
@@ -23,9 +24,7 @@ export function MarginHatch({ x, y, width, height }: MarginHatchProps): ReactEle
   return (
     <G>
       <Defs>
-        <ClipPath id={clipId}>
-          <Rect x={x} y={y} width={width} height={height} />
-        </ClipPath>
+        <ClipShape id={clipId} path={`M${x} ${y}h${width}v${height}H${x}Z`} />
       </Defs>
       <Rect x={x} y={y} width={width} height={height} fill={colors.warningContainer} />
       <Path

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
+import { Circle, Defs, G, Path, Rect } from 'react-native-svg';
 
 import { intersectIntervals } from '@/time/intervals';
+import { ClipShape } from '@/ui/drawings/ClipShape';
 import { DashedLine } from '@/ui/drawings/DashedLine';
 import { useSvgId } from '@/ui/drawings/useSvgId';
 import { VerticalGradient } from '@/ui/drawings/VerticalGradient';
@@ -59,12 +60,8 @@ export function AccessLayer({ geometry, access, baseY }: AccessLayerProps): Reac
               topY={plotTop}
               bottomY={requiredY ?? baseY}
             />
-            <ClipPath id={`${id}columns`}>
-              <Path d={buildClipPath(baseY - BAR_HEIGHT / 2)} />
-            </ClipPath>
-            <ClipPath id={`${id}crests`}>
-              <Path d={buildClipPath(requiredY ?? 0)} />
-            </ClipPath>
+            <ClipShape id={`${id}columns`} path={buildClipPath(baseY - BAR_HEIGHT / 2)} />
+            <ClipShape id={`${id}crests`} path={buildClipPath(requiredY ?? 0)} />
           </Defs>
           <Path d={areaPath} fill={`url(#${id}column)`} clipPath={`url(#${id}columns)`} />
           {requiredY !== null && (

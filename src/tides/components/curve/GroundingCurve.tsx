@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import Svg, { ClipPath, Defs, Path, Rect } from 'react-native-svg';
+import Svg, { Defs, Path, Rect } from 'react-native-svg';
 
 import type { Position } from '@/geo/position';
 import { useFormatter } from '@/i18n/hooks/useLocale';
 import { intersectIntervals, type Interval } from '@/time/intervals';
+import { ClipShape } from '@/ui/drawings/ClipShape';
 import { DashedLine } from '@/ui/drawings/DashedLine';
 import { SvgLabel } from '@/ui/drawings/SvgLabel';
 import { useSvgId } from '@/ui/drawings/useSvgId';
@@ -154,9 +155,7 @@ function StaticLayers({
   return (
     <Svg width={width} height={height}>
       <Defs>
-        <ClipPath id={clipId}>
-          <Path d={`${geometry.outlinePath}V0H0Z`} />
-        </ClipPath>
+        <ClipShape id={clipId} path={`${geometry.outlinePath}V0H0Z`} />
       </Defs>
       <NightLayer geometry={geometry} nights={findNights(position, period)} />
       <WaterLayer geometry={geometry} />
