@@ -1,31 +1,24 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { useColors } from '../hooks/useColors';
 import { ToastHost } from './ToastHost';
 
 interface ModalLayerProps {
-  /** Called for a tap outside the content and for Android's back button. */
+  /** Called for a tap outside the content, Android's back button and VoiceOver's escape. */
   onDismiss(): void;
   children: ReactNode;
 }
 
-const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'] as const;
-
-/** A dimmed layer above every screen. It is a separate native window, so it needs its own roots. */
+/** A dimmed layer above every screen. It is outside the root view, so it needs its own roots. */
 export function ModalLayer({ onDismiss, children }: ModalLayerProps): ReactElement {
   const backgroundColor = useColors().scrim;
+  const NativeLayer = Platform.OS === 'ios' ? OverlayLayer : DialogLayer;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={[...ORIENTATIONS]}
-      onRequestClose={onDismiss}
-    >
+    <NativeLayer onDismiss={onDismiss}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <Pressable
@@ -37,6 +30,44 @@ export function ModalLayer({ onDismiss, children }: ModalLayerProps): ReactEleme
           <ToastHost>{children}</ToastHost>
         </SafeAreaProvider>
       </GestureHandlerRootView>
+    </NativeLayer>
+  );
+}
+
+/**
+ * On iOS a `Modal` is a view controller, and UIKit runs one dismissal at a time. Closing it together
+ * with its screen or another `Modal` can leave an empty layer that blocks every touch.
+ */
+function OverlayLayer({ onDismiss, children }: ModalLayerProps): ReactElement {
+  // The keyboard of a field below would cover the layer.
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <FullWindowOverlay>
+      <View
+        collapsable={false}
+        onAccessibilityEscape={onDismiss}
+        // Unclaimed touches would bubble to a control that renders this layer.
+        onStartShouldSetResponder={() => true}
+        style={styles.fill}
+      >
+        {children}
+      </View>
+    </FullWindowOverlay>
+  );
+}
+
+function DialogLayer({ onDismiss, children }: ModalLayerProps): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onDismiss}
+    >
+      {children}
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

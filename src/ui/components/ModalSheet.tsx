@@ -1,6 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '../hooks/useColors';
@@ -17,6 +22,8 @@ interface ModalSheetProps {
   onClose(): void;
   children: ReactNode;
 }
+
+const SLIDE_CONFIG = { duration: 280, easing: Easing.out(Easing.cubic) };
 
 /** A picker over the current screen, whose state stays mounted. It is open while it is rendered. */
 export function ModalSheet(props: ModalSheetProps): ReactElement {
@@ -36,14 +43,17 @@ function ModalSheetPanel({
 }: ModalSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const panelStyle = { width: useLayout().screenWidth, backgroundColor: useColors().background };
+  // An `entering` animation would end where the sheet was before the insets or keyboard moved it.
+  const offsetY = useSharedValue(useWindowDimensions().height);
+  useEffect(() => offsetY.set(withTiming(0, SLIDE_CONFIG)), [offsetY]);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.frame, { paddingTop: insets.top + SPACING.md }]}
     >
       <Animated.View
-        entering={SlideInDown}
-        style={[styles.panel, isFullHeight && styles.fullHeight, panelStyle]}
+        style={[styles.panel, isFullHeight && styles.fullHeight, panelStyle, slideStyle]}
       >
         <SheetTitleBar title={title} variant="title" trailing={trailing} onClose={onClose} />
         {isFullHeight ? (
