@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useColors } from '@/ui/hooks/useColors';
+import { useLayout } from '@/ui/hooks/useLayout';
 import { GUTTER, RADII } from '@/ui/theme/metrics';
 
 import { clearHarbourSelection } from '../hooks/useChartNavigation';
@@ -42,6 +43,7 @@ export function HarbourSummarySheet({
   onHeightChange,
 }: HarbourSummarySheetProps): ReactElement | null {
   const colors = useColors();
+  const { screenWidth } = useLayout();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, GUTTER);
   // The last harbour stays in the sheet while it slides out.
   const [shownId, setShownId] = useState(harbourId);
@@ -84,6 +86,7 @@ export function HarbourSummarySheet({
 
   if (shownId === null) return null;
   const surfaceStyle = {
+    width: screenWidth,
     maxHeight,
     backgroundColor: colors.surface,
     boxShadow: `0 -4px 22px ${colors.shadow}`,
@@ -108,8 +111,7 @@ export function HarbourSummarySheet({
 const styles = StyleSheet.create({
   sheet: {
     position: 'absolute',
-    left: 0,
-    right: 0,
+    alignSelf: 'center',
     bottom: 0,
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ScreenFrame } from '@/ui/components/ScreenFrame';
 import { SkyBackdrop } from '@/ui/components/SkyBackdrop';
-import { ToastHost } from '@/ui/components/ToastHost';
 import { useColors } from '@/ui/hooks/useColors';
 import { useLayout } from '@/ui/hooks/useLayout';
 import { GUTTER, RADII } from '@/ui/theme/metrics';
@@ -25,9 +25,9 @@ export function OnboardingScreen(): ReactElement {
           isWide && [styles.widePanel, { boxShadow: `0 6px 22px ${colors.shadow}` }],
         ]}
       >
-        <ToastHost>
+        <ScreenFrame>
           <OnboardingSteps />
-        </ToastHost>
+        </ScreenFrame>
       </View>
     </View>
   );

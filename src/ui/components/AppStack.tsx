@@ -1,42 +1,58 @@
-import { Stack, type NativeStackNavigationOptions } from 'expo-router';
-import type { ReactElement } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DarkTheme, Stack, ThemeProvider, type NativeStackNavigationOptions } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 
-import { useColors } from '../hooks/useColors';
+import { useColors, useThemeName } from '../hooks/useColors';
 import { useLayout } from '../hooks/useLayout';
 import { RADII } from '../theme/metrics';
-import { ToastHost } from './ToastHost';
+import { ScreenFrame } from './ScreenFrame';
 
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'formSheet',
   sheetAllowedDetents: [1],
   sheetCornerRadius: RADII.card,
-  sheetGrabberVisible: true,
 };
 
 const FORM_OPTIONS: NativeStackNavigationOptions = { presentation: 'modal' };
 
 /** The app's only navigator. A route's group decides how it is presented. */
 export function AppStack(): ReactElement {
-  const backgroundColor = useColors().background;
+  const { background } = useColors();
+  const themeName = useThemeName();
   const { isWide } = useLayout();
+  // A screen keeps the presentation that it opened with: on iOS, a change would remount it.
+  const [wasWideByRouteKey] = useState(() => new Map<string, boolean>());
+
+  function wasOpenedWide(routeKey: string): boolean {
+    const wasWide = wasWideByRouteKey.get(routeKey) ?? isWide;
+    wasWideByRouteKey.set(routeKey, wasWide);
+    return wasWide;
+  }
+
+  // The stack draws only the theme's background, which shows between screens in a transition.
+  const navigationTheme = {
+    ...DarkTheme,
+    dark: themeName !== 'light',
+    colors: { ...DarkTheme.colors, background },
+  };
+
   return (
-    <Stack
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        contentStyle: { backgroundColor },
-        // A back swipe from anywhere would take the drag that scrubs a curve.
-        fullScreenGestureEnabled: false,
-        // A native sheet would cover the chart instead of staying in the side panel.
-        ...(isWide ? {} : getPresentation(route.name)),
-      })}
-      // A provider per screen measures that screen's insets: a sheet has no status bar above it.
-      screenLayout={({ children }) => (
-        <SafeAreaProvider>
-          <ToastHost>{children}</ToastHost>
-        </SafeAreaProvider>
-      )}
-    />
+    <ThemeProvider value={navigationTheme}>
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          // Without it, iOS 26 makes a sheet transparent.
+          contentStyle: { backgroundColor: background },
+          // A back swipe from anywhere would take the drag that scrubs a curve.
+          fullScreenGestureEnabled: false,
+          // Both are white, which the night theme excludes.
+          sheetGrabberVisible: themeName !== 'night',
+          autoHideHomeIndicator: themeName === 'night',
+          // A native sheet would cover the chart instead of staying in the side panel.
+          ...(wasOpenedWide(route.key) ? {} : getPresentation(route.name)),
+        })}
+        screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+      />
+    </ThemeProvider>
   );
 }
 

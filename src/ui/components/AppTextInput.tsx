@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { Platform, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
 import { useColors, useThemeName } from '../hooks/useColors';
 import { TOUCH_TARGET } from '../theme/metrics';
@@ -9,6 +9,9 @@ export interface AppTextInputProps extends TextInputProps {
   accessibilityLabel: string;
   ref?: Ref<TextInput>;
 }
+
+/** Hex alpha. iOS makes a selection translucent by itself; Android would hide the selected text. */
+const SELECTION_ALPHA = Platform.OS === 'android' ? '55' : '';
 
 export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactElement {
   const colors = useColors();
@@ -29,7 +32,9 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
       keyboardAppearance={keyboardAppearance}
       maxFontSizeMultiplier={TEXT_VARIANTS.label.maxFontScale}
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.primary}
+      selectionColor={colors.primary + SELECTION_ALPHA}
+      selectionHandleColor={colors.primary}
+      cursorColor={colors.primary}
       {...inputProps}
       style={[textStyle, style]}
     />

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, SPACING } from '../theme/metrics';
 
@@ -15,11 +15,14 @@ interface ScrollBodyProps {
 /** The scrolling part of a screen. It keeps its content clear of the keyboard and the home bar. */
 export function ScrollBody({ hero, footer, children }: ScrollBodyProps): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
+  // A sheet or the side panel starts below the top of the window.
+  const screenTop = useSafeAreaFrame().y;
   return (
     // iOS adjusts the scroll view's insets; edge-to-edge Android no longer resizes the window.
     <KeyboardAvoidingView
       behavior="padding"
       enabled={Platform.OS === 'android'}
+      keyboardVerticalOffset={screenTop}
       style={styles.fill}
     >
       <ScrollView

@@ -1,7 +1,8 @@
-import { useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import { useSvgId } from '../drawings/useSvgId';
 import { useColors } from '../hooks/useColors';
 import type { ColorName } from '../theme/colors';
 
@@ -14,7 +15,7 @@ interface SkyBackdropProps {
 
 export function SkyBackdrop({ height, bottomColor }: SkyBackdropProps): ReactElement {
   const colors = useColors();
-  const gradientId = useId();
+  const gradientId = useSvgId();
   const [zenithColor, horizonColor] = colors.skyGradient;
   return (
     <View aria-hidden style={[styles.backdrop, height === undefined ? styles.fill : { height }]}>

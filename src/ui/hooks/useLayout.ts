@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { SIDE_PANEL_WIDTH, WIDE_LAYOUT_MIN_WIDTH } from '../theme/metrics';
@@ -5,7 +6,7 @@ import { SIDE_PANEL_WIDTH, WIDE_LAYOUT_MIN_WIDTH } from '../theme/metrics';
 export interface Layout {
   /** True when screens open in a side panel and the chart stays visible. */
   readonly isWide: boolean;
-  /** Width of a screen in points: the side panel's or the window's. Size drawings from this. */
+  /** Width of the screen's content in points. Size drawings from this. */
   readonly screenWidth: number;
   /** True when large text or a narrow screen leaves no room for content side by side. */
   readonly isCramped: boolean;
@@ -14,9 +15,12 @@ export interface Layout {
 /** Screen width divided by the font scale, below which rows stack vertically. */
 const CRAMPED_WIDTH = 300;
 
+/** Null outside a `ScreenFrame`. */
+export const ScreenWidthContext = createContext<number | null>(null);
+
 export function useLayout(): Layout {
   const { width, fontScale } = useWindowDimensions();
   const isWide = width >= WIDE_LAYOUT_MIN_WIDTH;
-  const screenWidth = isWide ? SIDE_PANEL_WIDTH : width;
+  const screenWidth = use(ScreenWidthContext) ?? (isWide ? SIDE_PANEL_WIDTH : width);
   return { isWide, screenWidth, isCramped: screenWidth / fontScale < CRAMPED_WIDTH };
 }
