@@ -1,5 +1,10 @@
 import type { ScheduleEntry } from '@/harbours/calendarSchema';
-import { createScheduleEntry, findOverlaps } from '@/harbours/scheduleEntries';
+import {
+  createScheduleEntry,
+  exceedsOvernightLimit,
+  findOverlaps,
+  MAX_OVERNIGHT_HOURS,
+} from '@/harbours/scheduleEntries';
 import { parseWallTime } from '@/i18n/parseWallTime';
 import { MINUTES_PER_DAY } from '@/time/durations';
 import { countDaysBetween, type LocalDate } from '@/time/localDate';
@@ -28,6 +33,9 @@ interface ParsedRow {
 /** A longer period is a mistyped year, which would close the harbour on every date between. */
 const MAX_DAY_COUNT = 731;
 const MAX_REPORTED_ERROR_COUNT = 20;
+/** What UTF-8 decoding makes of an accent in a spreadsheet's default encoding. */
+const REPLACEMENT_CHARACTER = '\ufffd';
+const ENCODING_ERROR = 'the text is not UTF-8; save the file as "CSV UTF-8"';
 const NO_OPENING_PATTERN = /^(|x|closed|no opening|fermee?|pas d ouverture|gesloten|dicht)$/;
 const DATE_OR_TIME_PATTERN = /\d\s*[:hu./-]\s*\d/i;
 
@@ -40,7 +48,9 @@ export function parseCalendar(text: string, allowsLockings: boolean): ParsedCale
     try {
       rows.push(parseRow(row, table, rows.at(-1)));
     } catch (error) {
-      errors.push(`Line ${row.lineNumber}: ${(error as Error).message}`);
+      const { message } = error as Error;
+      const cause = message.includes(REPLACEMENT_CHARACTER) ? ENCODING_ERROR : message;
+      errors.push(`Line ${row.lineNumber}: ${cause}`);
     }
   }
   rows.sort((a, b) => a.date.localeCompare(b.date));
@@ -102,7 +112,14 @@ function parseEntry(date: LocalDate, openCell: string, closeCell: string): Sched
   if (openMin === MINUTES_PER_DAY) throw new Error('opens at 24:00; use 00:00 on the next date');
   const closeMin = isNoOpening(closeCell) ? null : parseTime(closeCell, 'closing');
   if (closeMin === openMin) throw new Error(`opens and closes at "${openCell}"`);
-  return createScheduleEntry(date, openMin, closeMin);
+  const entry = createScheduleEntry(date, openMin, closeMin);
+  if (exceedsOvernightLimit(entry)) {
+    throw new Error(
+      `"${openCell}" to "${closeCell}" is over ${MAX_OVERNIGHT_HOURS} h across midnight; ` +
+        'swap the times, or split the row at 24:00',
+    );
+  }
+  return entry;
 }
 
 function isNoOpening(cell: string): boolean {

@@ -1,7 +1,12 @@
 import { LANGUAGES } from '@/i18n/languages';
 import { formatDatePattern } from '@/time/formatDatePattern';
-import { getIsoWeekday, getMonthStart, isLocalDate, listDates } from '@/time/localDate';
-import type { LocalDate } from '@/time/localDate';
+import {
+  getIsoWeekday,
+  getMonthStart,
+  isLocalDate,
+  listDates,
+  type LocalDate,
+} from '@/time/localDate';
 
 import { splitWords } from './words';
 

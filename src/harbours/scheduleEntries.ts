@@ -1,7 +1,9 @@
-import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@/time/durations';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE } from '@/time/durations';
 import { getUtcMidnightMs, type LocalDate } from '@/time/localDate';
 
 import type { ScheduleEntry } from './calendarSchema';
+
+export const MAX_OVERNIGHT_HOURS = 12;
 
 /** A closing time before the opening time is on the next day. */
 export function createScheduleEntry(
@@ -11,6 +13,15 @@ export function createScheduleEntry(
 ): ScheduleEntry {
   const isOvernight = closeMin !== null && closeMin < openMin;
   return { date, openMin, closeMin: isOvernight ? closeMin + MINUTES_PER_DAY : closeMin };
+}
+
+/** A long opening across midnight is more likely two swapped times, which invert the window. */
+export function exceedsOvernightLimit({ openMin, closeMin }: ScheduleEntry): boolean {
+  return (
+    closeMin !== null &&
+    closeMin > MINUTES_PER_DAY &&
+    closeMin - openMin > MAX_OVERNIGHT_HOURS * MINUTES_PER_HOUR
+  );
 }
 
 /** Returns each entry that starts before an earlier one has ended, after that earlier one. */

@@ -61,6 +61,8 @@ test.each([
   ['Line 3: no closing time', '2027-06-05,08:00,'],
   ['Line 3: no date', ',08:00,10:00'],
   ['Line 3: opens and closes at "08:00"', '2027-06-05,08:00,08:00'],
+  ['Line 3: "10:10" to "05:20" is over 12 h across midnight', '2027-06-05,10:10,05:20'],
+  ['Line 3: the text is not UTF-8', '2027-06-05,ferm\ufffd,'],
   ['Line 3: overlaps line 2', '2027-06-05,01:00,04:00'],
   ['Line 3: "20:00" is beyond the last column', '2027-06-05,08:00,10:00,20:00'],
   ['Line 3: a quotation mark is not closed', '"2027-06-05,08:00,10:00'],

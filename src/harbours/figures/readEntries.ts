@@ -1,14 +1,11 @@
 import { allowBlankField, createWallTimeFieldSchema } from '@/i18n/fieldSchemas';
 import type { Locale } from '@/i18n/locale';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/time/durations';
+import { MINUTES_PER_DAY } from '@/time/durations';
 
 import type { ScheduleEntry } from '../calendarSchema';
-import { createScheduleEntry, findOverlaps } from '../scheduleEntries';
+import { createScheduleEntry, exceedsOvernightLimit, findOverlaps } from '../scheduleEntries';
 import type { FieldReader } from './fieldReader';
 import type { FiguresFormValues } from './formValues';
-
-/** A longer opening across midnight is more likely two swapped times. */
-const MAX_OVERNIGHT_MIN = 12 * MINUTES_PER_HOUR;
 
 /** Ignores blank rows. At a lock, a row with no closing time is a single locking. */
 export function readEntries(
@@ -25,13 +22,9 @@ export function readEntries(
     const closeMin = readField<number | null>(['entries', index, 'close'], closeSchema, close);
     if (openMin === undefined || closeMin === undefined) return [];
     const entry = createScheduleEntry(date, openMin, closeMin);
-    const endMin = entry.closeMin ?? openMin + 1;
     if (openMin === MINUTES_PER_DAY) {
       addError(['entries', index, 'open'], t('times.opensAtMidnight'));
-    } else if (
-      endMin === openMin ||
-      (endMin > MINUTES_PER_DAY && endMin - openMin > MAX_OVERNIGHT_MIN)
-    ) {
+    } else if (closeMin === openMin || exceedsOvernightLimit(entry)) {
       addError(['entries', index, 'close'], t('times.closesTooEarly'));
     } else {
       return [{ ...entry, index }];
