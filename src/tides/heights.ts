@@ -18,7 +18,7 @@ export function predictHeight(model: TideModel, timeMs: number): number {
   const { real, imaginary } = getEquilibriumPhasors(timeMs, model.nodalProfile);
   const { real: realM, imaginary: imaginaryM } = model.amplitudesM;
   let heightM = model.z0M;
-  for (let index = 0; index < real.length; index++) {
+  for (let index = 0; index < realM.length; index++) {
     heightM += realM[index] * real[index] + imaginaryM[index] * imaginary[index];
   }
   return heightM;

@@ -19,12 +19,13 @@ export interface MoonPhase {
 }
 
 export function findMoonPhase(day: Interval): MoonPhase {
-  const startQuarter = Math.floor(4 * getCycleFraction(day.startMs));
-  const endQuarter = Math.floor(4 * getCycleFraction(day.endMs));
-  if (startQuarter !== endQuarter) {
+  const startFraction = getCycleFraction(day.startMs);
+  const endFraction = getCycleFraction(day.endMs);
+  const endQuarter = Math.floor(4 * endFraction);
+  if (Math.floor(4 * startFraction) !== endQuarter) {
     return { name: PRINCIPAL_PHASES[endQuarter], isPrincipal: true, cycleFraction: endQuarter / 4 };
   }
-  const cycleFraction = getCycleFraction((day.startMs + day.endMs) / 2);
+  const cycleFraction = (startFraction + endFraction) / 2;
   return { name: INTERMEDIATE_PHASES[endQuarter], isPrincipal: false, cycleFraction };
 }
 
