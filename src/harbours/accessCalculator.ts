@@ -10,7 +10,7 @@ import {
 } from './accessState';
 import type { AccessState, AccessWindow, BoatClearance, NeapingGap } from './accessWindow';
 import { computeRequiredHeightM, isOverDraughtLimit, type AccessConditions } from './dayAccess';
-import type { Harbour } from './harbour';
+import { hasPublishedTimes, mayHaveTimes, type Harbour } from './harbour';
 import { createDaySequence, type DaySequence } from './localDay';
 import { createTimeline, type Timeline } from './timeline';
 
@@ -94,9 +94,7 @@ export function createAccessCalculator(conditions: AccessConditions): AccessCalc
     boat,
     getState,
     findAccessWindows: (harbour, period) =>
-      harbour.noTimesReason && !hasPublishedTimes(harbour)
-        ? []
-        : getTimeline(harbour).findWindows(period, 'windows'),
+      mayHaveTimes(harbour) ? getTimeline(harbour).findWindows(period, 'windows') : [],
     findOpeningWindows: (harbour, period) =>
       harbour.rules.length === 0 && !hasPublishedTimes(harbour)
         ? []
@@ -116,10 +114,6 @@ export function createAccessCalculator(conditions: AccessConditions): AccessCalc
     },
     getRequiredHeightM: (harbour) => computeRequiredHeightM(harbour, boat),
   };
-}
-
-function hasPublishedTimes({ calendar, ownFigures }: Harbour): boolean {
-  return calendar !== null || ownFigures.scheduleEntries !== undefined;
 }
 
 /** The berth as a harbour with nothing in front of it. */

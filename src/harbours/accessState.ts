@@ -3,7 +3,7 @@ import { containsTime, type Interval } from '@/time/intervals';
 
 import type { AccessState, NeapingGap } from './accessWindow';
 import { findClosedReason, type DayAccess } from './dayAccess';
-import type { Harbour } from './harbour';
+import { needsBooking, type Harbour } from './harbour';
 import type { Timeline } from './timeline';
 
 /** One spring-neap cycle. Cheap enough for every harbour on the chart. */
@@ -20,8 +20,12 @@ export function computeState(
   searchDayCount: number,
 ): AccessState {
   const [window] = timeline.findWindows({ startMs: timeMs, endMs: timeMs + 1 }, 'windows');
-  if (window) return { status: 'open', window };
   const access = timeline.getDayAccess(timeMs);
+  // A published opening of the previous date can run past midnight.
+  if (access.hasTimes && needsBooking(harbour, access.day.date) && window?.basis !== 'calendar') {
+    return { status: 'noTimes', reason: 'onRequest' };
+  }
+  if (window) return { status: 'open', window };
   if (!access.hasTimes && harbour.noTimesReason) {
     return { status: 'noTimes', reason: harbour.noTimesReason };
   }

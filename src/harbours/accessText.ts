@@ -6,6 +6,7 @@ import { getLocalDate, getWallMinute } from '@/time/zones';
 
 import type { AccessState, AccessWindow, NeapingGap } from './accessWindow';
 import type { Harbour } from './harbour';
+import { describeNotice } from './ruleText';
 
 /** `headline`: "Open until 09:51". `row`: "Until 09:51". `label`: "until 09:51". */
 export type StateTextStyle = 'headline' | 'row' | 'label';
@@ -32,6 +33,7 @@ export function describeReason(
 ): string | null {
   const t = locale.i18n.getFixedT(null, 'access');
   if (state.status === 'open') return null;
+  if (state.reason === 'onRequest') return describeNotice(locale, harbour);
   if (state.status === 'noTimes') return t(`noTimesReason.${state.reason}`);
   if (state.reason !== 'draught') return t(`closedReason.${state.reason}`);
   const limit = locale.formatter.formatExactLength(harbour.maxDraughtM ?? 0, 'down');
@@ -117,7 +119,9 @@ function buildStatePhrase(
   isHeadline: boolean,
 ): string {
   const t = locale.i18n.getFixedT(null, 'access');
-  if (state.status === 'noTimes') return t('state.noTimes');
+  if (state.status === 'noTimes') {
+    return t(state.reason === 'onRequest' ? 'state.onRequest' : 'state.noTimes');
+  }
   const window = state.status === 'open' ? state.window : state.nextWindow;
   if (!window) {
     const isTooDeep = state.status === 'closed' && state.reason === 'draught';

@@ -39,7 +39,8 @@ export type AccessState =
       /** Null when none starts within the days searched, or before times cease to be known. */
       readonly nextWindow: AccessWindow | null;
     }
-  | { readonly status: 'noTimes'; readonly reason: NoTimesReason };
+  /** `onRequest` has windows, but only for a boat that gave notice, so it never reads as open. */
+  | { readonly status: 'noTimes'; readonly reason: NoTimesReason | 'onRequest' };
 
 /** More than 24 hours with no access after `lastWindow`. */
 export interface NeapingGap {

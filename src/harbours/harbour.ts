@@ -13,6 +13,9 @@ export type NoTimesReason = NonNullable<HarbourRecord['noTimesReason']> | 'noRef
 
 export const BERTH_OFFSET_RANGE = { minM: -5, maxM: 5 } as const;
 
+/** Up to this much notice can be given by radio during the approach. */
+const MAX_APPROACH_NOTICE_HOURS = 1;
+
 /** A calendar whose entries are parsed on first use. */
 export interface HarbourCalendar {
   readonly firstDate: LocalDate;
@@ -66,6 +69,21 @@ export function findPublishedEntries(
 /** Returns null when the harbour has times on `date`. */
 export function getNoTimesReason(harbour: Harbour, date: LocalDate): NoTimesReason | null {
   return findPublishedEntries(harbour, date) ? null : harbour.noTimesReason;
+}
+
+export function hasPublishedTimes({ calendar, ownFigures }: Harbour): boolean {
+  return calendar !== null || ownFigures.scheduleEntries !== undefined;
+}
+
+/** False when the harbour has no times on any date. */
+export function mayHaveTimes(harbour: Harbour): boolean {
+  return harbour.noTimesReason === null || hasPublishedTimes(harbour);
+}
+
+/** True when the harbour does not open on `date` for a boat that has not booked. */
+export function needsBooking(harbour: Harbour, date: LocalDate): boolean {
+  const { noticeHours = 0 } = harbour;
+  return noticeHours > MAX_APPROACH_NOTICE_HOURS && findPublishedEntries(harbour, date) === null;
 }
 
 export function hasOwnFigures(harbour: Harbour): boolean {

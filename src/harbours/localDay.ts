@@ -1,8 +1,7 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '@/time/durations';
 import type { Interval } from '@/time/intervals';
 import { getUtcDate, type LocalDate } from '@/time/localDate';
-import { convertWallTime, getDayInterval, getUtcOffsetMs } from '@/time/zones';
-import type { Disambiguation } from '@/time/zones';
+import { convertWallTime, getDayInterval, getUtcOffsetMs, type Disambiguation } from '@/time/zones';
 
 /** One date on a harbour's clock, with its instants. */
 export interface LocalDay extends Interval {

@@ -1,6 +1,6 @@
 import type { Rounding } from '@/i18n/lengthUnits';
 import type { Locale } from '@/i18n/locale';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '@/time/durations';
+import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '@/time/durations';
 
 import type { Harbour } from './harbour';
 import type { Level } from './levelSchema';
@@ -16,20 +16,23 @@ export function describeRules(
   getPointName: GetPointName,
 ): string[] {
   const t = locale.i18n.getFixedT(null, 'access');
-  const { formatDuration, formatExactLength } = locale.formatter;
-  const { maxDraughtM, noticeHours, rules } = harbour;
+  const { formatExactLength } = locale.formatter;
+  const { maxDraughtM, rules } = harbour;
   const sentences = rules.map((rule) => describeRule(locale, rule, getPointName));
-  if (noticeHours === 0) sentences.push(t('rule.onRequest'));
-  if (noticeHours) {
-    const duration = Number.isInteger(noticeHours)
-      ? t('rule.wholeHours', { hours: noticeHours })
-      : formatDuration(noticeHours * MS_PER_HOUR);
-    sentences.push(t('rule.notice', { duration }));
-  }
+  const notice = describeNotice(locale, harbour);
+  if (notice !== null) sentences.push(notice);
   if (maxDraughtM !== undefined) {
     sentences.push(t('rule.maxDraught', { limit: formatExactLength(maxDraughtM, 'down') }));
   }
   return sentences;
+}
+
+/** "Ask at least 48 h ahead." Null when the harbour needs no request. */
+export function describeNotice(locale: Locale, { noticeHours }: Harbour): string | null {
+  const t = locale.i18n.getFixedT(null, 'access');
+  if (noticeHours === undefined) return null;
+  if (noticeHours === 0) return t('rule.onRequest');
+  return t('rule.notice', { duration: describeMinutes(locale, noticeHours * MINUTES_PER_HOUR) });
 }
 
 /** "5.5 m" above chart datum, otherwise with its datum: "NAP −3.5 m". */
@@ -101,8 +104,15 @@ function describeTiers<Values>(
 function describeOffset(locale: Locale, offsetMin: number): string {
   const t = locale.i18n.getFixedT(null, 'access');
   if (offsetMin === 0) return t('rule.highWater');
-  const duration = locale.formatter.formatDuration(Math.abs(offsetMin) * MS_PER_MINUTE);
+  const duration = describeMinutes(locale, Math.abs(offsetMin));
   return t(offsetMin < 0 ? 'rule.beforeHighWater' : 'rule.afterHighWater', { duration });
+}
+
+/** "2 h" where `formatDuration` gives "2 h 00". */
+function describeMinutes({ i18n, formatter }: Locale, minuteCount: number): string {
+  return minuteCount % MINUTES_PER_HOUR === 0
+    ? i18n.getFixedT(null, 'access')('rule.wholeHours', { hours: minuteCount / MINUTES_PER_HOUR })
+    : formatter.formatDuration(minuteCount * MS_PER_MINUTE);
 }
 
 function appendPort(

@@ -11,8 +11,12 @@ import { createAccessCalculator, type AccessCalculator } from './accessCalculato
 import type { Harbour } from './harbour';
 import { harbourRecordSchema } from './harbourSchema';
 import { listHarbours } from './listHarbours';
-import { createOwnEntry, createOwnRecord } from './ownFigures';
-import type { OwnEntry, OwnHarbourIdentity } from './ownFigures';
+import {
+  createOwnEntry,
+  createOwnRecord,
+  type OwnEntry,
+  type OwnHarbourIdentity,
+} from './ownFigures';
 import { ownFiguresSchema, type OwnFigures } from './ownFiguresSchema';
 import {
   deleteOwnEntry,

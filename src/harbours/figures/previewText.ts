@@ -26,13 +26,13 @@ export function describePreview(
     const height =
       requiredHeightM !== null && locale.formatter.formatExactLength(requiredHeightM, 'up');
     return {
-      headline: windows.map((window) => describeWindow(locale, draft, window, startMs)).join(', '),
+      headline: windows.map((window) => describeWindow(locale, draft, window, startMs)).join('\n'),
       detail: height ? t('preview.requiredHeight', { height }) : t('preview.depthNotChecked'),
     };
   }
   const state = calculator.getState(draft, startMs);
   const headline = describeState(locale, draft, state, startMs, 'headline');
-  if (state.status !== 'noTimes') {
+  if (state.status !== 'noTimes' || state.reason === 'onRequest') {
     return { headline, detail: describeReason(locale, draft, state) ?? '' };
   }
   const needsLevel = state.reason === 'noData' && ['sill', 'drying'].includes(draft.type);

@@ -47,7 +47,7 @@ function describeNextChange(
 ): string | null {
   const t = locale.i18n.getFixedT(null, 'harbours');
   if (state.status === 'noTimes') {
-    return state.reason === 'closedToYachts'
+    return state.reason === 'closedToYachts' || state.reason === 'onRequest'
       ? describeReason(locale, harbour, state)
       : t('contactOffice');
   }

@@ -2,7 +2,7 @@ import { computeDistanceNm, type Position } from '@/geo/position';
 import type { Region } from '@/geo/regions';
 import { createSearchKey, matchesSearch, parseSearchTerms } from '@/i18n/search';
 
-import type { Harbour } from '../harbour';
+import { mayHaveTimes, type Harbour } from '../harbour';
 import type { HarbourType } from '../harbourSchema';
 
 export interface HarbourFilter {
@@ -19,10 +19,10 @@ export interface HarbourIndexEntry {
   readonly distanceNm: number;
 }
 
-type HarbourGroup = 'favourites' | 'nearby' | 'others';
+type HarbourGroup = 'favourites' | 'nearby' | 'withTimes' | 'withoutTimes';
 
 export type HarbourListItem =
-  | { readonly kind: 'heading'; readonly group: HarbourGroup; readonly isOnlyGroup: boolean }
+  | { readonly kind: 'heading'; readonly group: HarbourGroup }
   | {
       readonly kind: 'harbour';
       readonly harbour: Harbour;
@@ -50,7 +50,7 @@ export function createHarbourIndex(
   }));
 }
 
-/** Favourites in the user's order, then the nearest harbours, then the rest in index order. */
+/** Favourites in the user's order, the nearest harbours, those with times, then the rest. */
 export function listHarbourItems(
   index: readonly HarbourIndexEntry[],
   { query, region, types }: HarbourFilter,
@@ -85,11 +85,18 @@ export function listHarbourItems(
       isFirstInGroup: rowIndex === 0,
       isLastInGroup: rowIndex === entries.length - 1,
     }));
-    return [{ kind: 'heading', group, isOnlyGroup: entries.length === matches.length }, ...rows];
+    return [{ kind: 'heading', group }, ...rows];
   }
 
   return listGroupItems('favourites', favourites).concat(
     listGroupItems('nearby', nearby),
-    listGroupItems('others', others),
+    listGroupItems(
+      'withTimes',
+      others.filter(({ harbour }) => mayHaveTimes(harbour)),
+    ),
+    listGroupItems(
+      'withoutTimes',
+      others.filter(({ harbour }) => !mayHaveTimes(harbour)),
+    ),
   );
 }

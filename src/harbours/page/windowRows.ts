@@ -1,9 +1,11 @@
-import { findReducedHeightRange } from '@/tides/allowance';
+import { findReducedHeightRange, predictReducedHeight } from '@/tides/allowance';
 import { MS_PER_DAY } from '@/time/durations';
 import { containsTime, getDurationMs, hasOverlap, type Interval } from '@/time/intervals';
+import { getLocalDate } from '@/time/zones';
 
 import { capitalize, describeWindow } from '../accessText';
 import type { AccessWindow } from '../accessWindow';
+import { needsBooking } from '../harbour';
 import type { HarbourContext } from './harbourContext';
 import { joinPhrases } from './harbourText';
 
@@ -11,6 +13,8 @@ export interface WindowRow {
   readonly window: AccessWindow;
   /** `impassable` is an opening of the lock or gate that this boat cannot use. */
   readonly phase: 'ended' | 'current' | 'upcoming' | 'impassable';
+  /** True for the current window, unless it is a locking or must be booked. */
+  readonly isOpenNow: boolean;
   readonly title: string;
   readonly subtitle: string;
   /** The lock's or gate's own times, where the boat's window is shorter. */
@@ -33,7 +37,7 @@ export function buildWindowRows(
   const openings = calculator.findOpeningWindows(harbour, period);
   const describe = (window: AccessWindow, separator?: string): string =>
     describeWindow(locale, harbour, window, period.startMs, separator);
-
+  const opensUnbooked = !needsBooking(harbour, getLocalDate(nowMs, harbour.timeZone));
   const openingKind = harbour.type === 'lock' || harbour.type === 'gate' ? harbour.type : 'harbour';
 
   const boatRows = windows.map((window): WindowRow => {
@@ -41,6 +45,7 @@ export function buildWindowRows(
     return {
       window,
       phase: getPhase(window, nowMs),
+      isOpenNow: opensUnbooked && containsTime(window, nowMs) && !window.isLocking,
       title: capitalize(describe(window, RANGE_SEPARATOR)),
       subtitle: describeExtent(context, window, period),
       openingText:
@@ -56,6 +61,7 @@ export function buildWindowRows(
     .map((opening): WindowRow => ({
       window: opening,
       phase: 'impassable',
+      isOpenNow: false,
       title: capitalize(describe(opening, RANGE_SEPARATOR)),
       subtitle: t('windows.impassable'),
       openingText: null,
@@ -70,7 +76,7 @@ function getPhase(window: Interval, nowMs: number): WindowRow['phase'] {
   return nowMs < window.startMs ? 'upcoming' : 'ended';
 }
 
-/** "5 h 04 · up to 5.2 m over the sill". */
+/** "5 h 04 · up to 5.2 m over the sill", or the depth at the moment of a locking. */
 function describeExtent(
   { locale: { i18n, formatter }, harbour, tide }: HarbourContext,
   window: AccessWindow,
@@ -82,9 +88,13 @@ function describeExtent(
   const duration = hasDuration && formatter.formatDuration(durationMs);
   if (!harbour.governingLevel || !tide) return joinPhrases([duration]);
   const { kind, levelM } = harbour.governingLevel;
+  const level = t(`overLevel.${kind}`);
+  const formatDepth = (heightM: number): string => formatter.formatLength(heightM - levelM, 'down');
+  if (window.isLocking) {
+    return `${formatDepth(predictReducedHeight(tide.model, window.endMs, tide.allowance))} ${level}`;
+  }
   const range = findReducedHeightRange(tide.model, clipToDays(window, period), tide.allowance);
-  const depth = formatter.formatLength(range.maxHeightM - levelM, 'down');
-  const peakDepth = t('windows.peakDepth', { depth, level: t(`overLevel.${kind}`) });
+  const peakDepth = t('windows.peakDepth', { depth: formatDepth(range.maxHeightM), level });
   return capitalize(joinPhrases([duration, peakDepth]));
 }
 

@@ -117,3 +117,28 @@ describe('neaping', () => {
     ).toBe(false);
   });
 });
+
+describe('a lock that needs notice', () => {
+  const fields = { rules: [CONTINUOUS], noticeHours: 48 };
+
+  test('does not read as open', () => {
+    expect(getState(createHarbour(fields), LOW_WATER_TIME)).toEqual({
+      status: 'noTimes',
+      reason: 'onRequest',
+    });
+  });
+
+  test('keeps its windows for planning', () => {
+    expect(findWindows(createHarbour(fields), '2027-06-04')).toHaveLength(1);
+  });
+
+  test('is open at a time that the user has booked and entered', () => {
+    const figures = { scheduleEntries: [{ date: '2027-06-04', openMin: 780, closeMin: 900 }] };
+    expect(getState(createHarbour(fields, { figures }), LOW_WATER_TIME).status).toBe('open');
+  });
+
+  test('is open when the notice can be given during the approach', () => {
+    const harbour = createHarbour({ ...fields, noticeHours: 1 });
+    expect(getState(harbour, LOW_WATER_TIME).status).toBe('open');
+  });
+});

@@ -33,6 +33,10 @@ describe('the answer', () => {
     );
   });
 
+  test('gives the notice that a lock needs in place of its state', () => {
+    expect(getAnswerText('le-havre-quinette')).toBe('On request | Ask at least 48 h ahead.');
+  });
+
   test('says that the sill is dry instead of giving a negative depth', () => {
     expect(getAnswerText('dahouet', { now: '2027-06-04T14:00' })).toMatch(/the sill is dry$/);
   });
@@ -178,4 +182,11 @@ test.each([
   ['0199001234', '0199001234'],
 ])('the number %s is shown as %s', (phone, expectedText) => {
   expect(replaceNoBreakSpaces(formatPhone(phone))).toBe(expectedText);
+});
+
+test('a locking gives the depth at its own minute', () => {
+  const { context, windowRows } = buildDay('honfleur');
+  const { window, subtitle } = windowRows[5];
+  const { depthM } = computeCrossSectionState(context, window.endMs);
+  expect(subtitle).toContain(context.locale.formatter.formatLength(depthM, 'down'));
 });

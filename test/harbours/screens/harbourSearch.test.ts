@@ -40,8 +40,14 @@ test('favourites come first, in the order of the user', () => {
     'favourites',
     'morlaix',
     'binic',
-    'others',
+    'withTimes',
   ]);
+});
+
+test('harbours with no times come last', () => {
+  const keys = listKeys();
+  expect(keys.indexOf('barfleur')).toBeGreaterThan(keys.indexOf('withoutTimes'));
+  expect(keys.indexOf('withoutTimes')).toBeGreaterThan(keys.indexOf('saint-malo-sablons'));
 });
 
 test('the nearest harbour follows the favourites', () => {

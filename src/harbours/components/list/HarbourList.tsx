@@ -48,12 +48,12 @@ export function HarbourList({
 
   function renderItem({ item, index }: { item: HarbourListItem; index: number }): ReactElement {
     if (item.kind === 'harbour') return <HarbourRow {...item} onSelect={selectHarbour} />;
-    const group = item.group === 'others' && item.isOnlyGroup ? 'all' : item.group;
+    const hasLegend = index === 0 && hasDayBars && item.group !== 'withoutTimes';
     return (
       <View style={[styles.heading, index > 0 && styles.laterHeading]}>
         <SectionHeading
-          title={t(`list.group.${group}`)}
-          detail={index === 0 && hasDayBars ? t('list.barLegend') : undefined}
+          title={t(`list.group.${item.group}`)}
+          detail={hasLegend ? t('list.barLegend') : undefined}
         />
       </View>
     );

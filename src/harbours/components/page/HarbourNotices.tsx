@@ -11,6 +11,7 @@ import { Notice } from '@/ui/components/Notice';
 import { describeReason } from '../../accessText';
 import { getNoTimesReason, type Harbour } from '../../harbour';
 import type { HarbourDay } from '../../page/harbourDay';
+import { describeNotice } from '../../ruleText';
 import { OwnFiguresNotice } from '../figures/OwnFiguresNotice';
 
 interface HarbourNoticesProps {
@@ -25,11 +26,13 @@ export function HarbourNotices({ harbour, date, day }: HarbourNoticesProps): Rea
   const { t } = useTranslation('harbours');
   const locale = useLocale();
   const reason = getNoTimesReason(harbour, date);
+  // An answer with no times already gives the notice as its reason.
+  const hasWindowAnswer = day !== null && day.answer.status !== 'noTimes';
+  const noticeText = hasWindowAnswer ? describeNotice(locale, harbour) : null;
   return (
     <>
-      {day?.neapingText && (
-        <Notice icon="moon" title={t('notice.neaping')} message={day.neapingText} />
-      )}
+      {noticeText !== null && <Notice icon="call" message={noticeText} />}
+      {day?.neapingText && <Notice title={t('notice.neaping')} message={day.neapingText} />}
       {day && <AllowanceNotice period={day.period} hasSetupLink={false} />}
       <ExpiryNotice />
       <OwnFiguresNotice harbour={harbour} />

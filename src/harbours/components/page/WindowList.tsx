@@ -56,7 +56,7 @@ export function WindowList({ day, renderAction }: WindowListProps): ReactElement
 }
 
 function WindowRowView({
-  row: { window, phase, title, subtitle, openingText },
+  row: { window, phase, isOpenNow, title, subtitle, openingText },
   children,
 }: {
   readonly row: WindowRow;
@@ -75,9 +75,7 @@ function WindowRowView({
           >
             {title}
           </AppText>
-          {phase === 'current' && !window.isLocking && (
-            <Badge label={t('windows.open')} tone="open" />
-          )}
+          {isOpenNow && <Badge label={t('windows.open')} tone="open" />}
           {phase === 'ended' && <AppText color="textSecondary">{t('windows.ended')}</AppText>}
         </View>
         {subtitle !== '' && (

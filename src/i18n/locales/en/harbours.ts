@@ -32,8 +32,8 @@ export const harbours = {
     group: {
       favourites: 'Favourites',
       nearby: 'Nearby',
-      others: 'Other harbours',
-      all: 'A to Z',
+      withTimes: 'With times',
+      withoutTimes: 'Without times',
     },
     barLegend: 'Today, 00–24 h',
     next: 'next {{times}}',
@@ -52,7 +52,7 @@ export const harbours = {
     timeLeft: '{{duration}} left',
     timeToWait: '{{duration}} to wait',
     noTimes: 'No times',
-    windowCount: '{{number}} openings',
+    windowCount: '{{number}} windows',
     depthNotChecked: 'depth not checked',
     marginal: 'marginal',
     withAllowance: 'allowance applied',
@@ -62,7 +62,7 @@ export const harbours = {
     label: 'Tide curve for {{date}}. {{windows}}',
   },
   notice: {
-    neaping: 'Risk of being neaped',
+    neaping: 'Risk of being neaped or shut in',
     addFigures: 'Add the figures yourself',
     addFiguresDetail: 'Enter a level or opening times from your almanac or the harbour office.',
   },

@@ -2,7 +2,7 @@ import type { Translation } from '../../Translation';
 import type { harbours as english } from '../en/harbours';
 
 export const harbours: Translation<typeof english> = {
-  contactOffice: 'Voir capitainerie',
+  contactOffice: 'Voir la capitainerie',
   ownFigure: 'Votre donnée',
   caution:
     'Une aide à la préparation, pas un document nautique. Vérifiez auprès des annuaires officiels et de la capitainerie.',
@@ -36,8 +36,8 @@ export const harbours: Translation<typeof english> = {
     group: {
       favourites: 'Favoris',
       nearby: 'À proximité',
-      others: 'Autres ports',
-      all: 'De A à Z',
+      withTimes: 'Avec horaires',
+      withoutTimes: 'Sans horaires',
     },
     barLegend: 'Aujourd’hui, 00–24 h',
     next: 'puis {{times}}',
@@ -66,7 +66,7 @@ export const harbours: Translation<typeof english> = {
     label: 'Courbe de marée du {{date}}. {{windows}}',
   },
   notice: {
-    neaping: 'Risque de rester bloqué en mortes-eaux',
+    neaping: 'Risque de rester bloqué au port',
     addFigures: 'Ajoutez les données vous-même',
     addFiguresDetail:
       'Saisissez une cote ou des horaires tirés de votre almanach ou donnés par la capitainerie.',
@@ -117,7 +117,7 @@ export const harbours: Translation<typeof english> = {
     title: '7 prochains jours',
     titleFrom: '7 jours à partir du {{date}}',
     legend: 'Ouvert pour vous',
-    coefficientColumn: 'Coef',
+    coefficientColumn: 'Coef.',
     coefficient: 'Coefficient {{coefficient}}',
   },
   office: {

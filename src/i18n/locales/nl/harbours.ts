@@ -5,7 +5,7 @@ export const harbours: Translation<typeof english> = {
   contactOffice: 'Vraag het havenkantoor',
   ownFigure: 'Je eigen gegeven',
   caution:
-    'Een planningshulp, geen nautische publicatie. Raadpleeg de officiële tabellen en het havenkantoor.',
+    'Een planningshulp, geen nautische publicatie. Raadpleeg de officiële getijtafels en het havenkantoor.',
   level: {
     sill: 'Drempel {{height}}',
     approach: 'Aanloop {{height}}',
@@ -36,8 +36,8 @@ export const harbours: Translation<typeof english> = {
     group: {
       favourites: 'Favorieten',
       nearby: 'In de buurt',
-      others: 'Andere havens',
-      all: 'A tot Z',
+      withTimes: 'Met tijden',
+      withoutTimes: 'Zonder tijden',
     },
     barLegend: 'Vandaag, 00–24 u',
     next: 'daarna {{times}}',
@@ -66,7 +66,7 @@ export const harbours: Translation<typeof english> = {
     label: 'Getijkromme van {{date}}. {{windows}}',
   },
   notice: {
-    neaping: 'Kans om met doodtij vast te liggen',
+    neaping: 'Kans dat je niet meer weg kunt',
     addFigures: 'Vul de gegevens zelf in',
     addFiguresDetail: 'Vul een hoogte of openingstijden in uit je almanak of van het havenkantoor.',
   },
@@ -115,7 +115,7 @@ export const harbours: Translation<typeof english> = {
     title: 'Komende 7 dagen',
     titleFrom: '7 dagen vanaf {{date}}',
     legend: 'Open voor je boot',
-    coefficientColumn: 'Coëf',
+    coefficientColumn: 'Coëf.',
     coefficient: 'Coëfficiënt {{coefficient}}',
   },
   office: {
