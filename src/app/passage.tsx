@@ -8,6 +8,7 @@ export default function PassageRoute(): ReactElement {
   const params = useLocalSearchParams<{ from?: string; to?: string }>();
   return (
     <PassageScreen
+      key={`${params.from}/${params.to}`}
       fromId={params.from?.toString()}
       toId={params.to?.toString()}
       renderAlert={({ from, to, durationMs }, departure) => (

@@ -1,12 +1,15 @@
 import type { AccessCalculator } from '@/harbours/accessCalculator';
 import type { AccessState, AccessWindow, NeapingGap } from '@/harbours/accessWindow';
-import type { Harbour } from '@/harbours/harbour';
-import { containsTime, hasOverlap, type Interval } from '@/time/intervals';
+import { isOverDraughtLimit } from '@/harbours/dayAccess';
+import { getNoTimesReason, type Harbour } from '@/harbours/harbour';
+import { MS_PER_HOUR } from '@/time/durations';
+import { containsTime, hasOverlap, shiftInterval, type Interval } from '@/time/intervals';
 import { listDates, type LocalDate } from '@/time/localDate';
-import { getDayInterval } from '@/time/zones';
+import { getDayInterval, getLocalDate } from '@/time/zones';
 
 import {
   findPassageOptions,
+  getEarliestMs,
   selectBestOption,
   type Passage,
   type PassageOption,
@@ -14,14 +17,19 @@ import {
 
 export const SEARCH_DAY_COUNT = 14;
 
-/** A harbour that rules the passage out whatever the hour: no times, or a draught over its limit. */
-export interface Obstacle {
+/** One tide. A longer wait off a harbour is not a plan. */
+const MAX_WAIT_MS = 13 * MS_PER_HOUR;
+
+/** A harbour with no window at any time at which the boat could leave it or reach it that day. */
+interface Obstacle {
   readonly harbour: Harbour;
+  /** True when waiting would not help: it has no times, or the draught is over its limit. */
+  readonly isUnusable: boolean;
   readonly state: AccessState;
 }
 
 /** Leaving at the last moment of a window, then waiting outside the destination. */
-export interface DepartureWithWait {
+interface DepartureWithWait {
   readonly departureMs: number;
   readonly waitMs: number;
 }
@@ -69,15 +77,19 @@ export function forecastPassage(
           options.filter((option) => containsTime(laterDay, option.departure.startMs)),
         ) ?? [],
     );
-  if (dayOptions.length > 0)
+  if (dayOptions.length > 0) {
     return { obstacle: null, dayOptions, laterOptions, shortestWait: null };
+  }
+  const period = { startMs, endMs: day.endMs };
+  const obstacles = [
+    findObstacle(calculator, passage.from, period),
+    findObstacle(calculator, passage.to, shiftInterval(period, passage.durationMs)),
+  ].filter((obstacle) => obstacle !== null);
   return {
     dayOptions,
     laterOptions,
-    obstacle:
-      findObstacle(calculator, passage.from, startMs) ??
-      findObstacle(calculator, passage.to, startMs + passage.durationMs),
-    shortestWait: findShortestWait(calculator, passage, { startMs, endMs: day.endMs }),
+    obstacle: obstacles.find(({ isUnusable }) => isUnusable) ?? obstacles[0] ?? null,
+    shortestWait: findShortestWait(calculator, passage, period),
   };
 }
 
@@ -94,11 +106,12 @@ export function hasDeparture(
 export function assessOption(
   calculator: AccessCalculator,
   { from, to }: Passage,
-  { departure, arrival, arrivalWindow }: PassageOption,
+  option: PassageOption,
 ): OptionRisks {
+  const { departure, arrival, arrivalWindow } = option;
   const closesMs = Number.isFinite(arrivalWindow.endMs) ? arrivalWindow.endMs : null;
   return {
-    spareMs: closesMs === null ? null : closesMs - arrival.startMs,
+    spareMs: closesMs === null ? null : closesMs - getEarliestMs(option, 'arrival'),
     fallbackWindow: closesMs === null ? null : findWindowFrom(calculator, to, closesMs),
     departureGap: calculator.findNeapingGap(from, departure.startMs),
     arrivalGap: calculator.findNeapingGap(to, arrival.startMs),
@@ -113,12 +126,13 @@ export function getEntryMs(window: AccessWindow): number {
 function findObstacle(
   calculator: AccessCalculator,
   harbour: Harbour,
-  timeMs: number,
+  period: Interval,
 ): Obstacle | null {
-  const state = calculator.getState(harbour, timeMs);
-  const isRuledOut =
-    state.status === 'noTimes' || (state.status === 'closed' && state.reason === 'draught');
-  return isRuledOut ? { harbour, state } : null;
+  if (calculator.findAccessWindows(harbour, period).length > 0) return null;
+  const isUnusable =
+    isOverDraughtLimit(harbour, calculator.boat) ||
+    getNoTimesReason(harbour, getLocalDate(period.startMs, harbour.timeZone)) !== null;
+  return { harbour, isUnusable, state: calculator.getState(harbour, period.startMs) };
 }
 
 function findShortestWait(
@@ -131,7 +145,7 @@ function findShortestWait(
     const arrivalMs = departureMs + durationMs;
     const nextWindow = findWindowFrom(calculator, to, arrivalMs);
     const waitMs = nextWindow ? getEntryMs(nextWindow) - arrivalMs : 0;
-    return waitMs > 0 ? [{ departureMs, waitMs }] : [];
+    return waitMs > 0 && waitMs <= MAX_WAIT_MS ? [{ departureMs, waitMs }] : [];
   });
   return candidates.sort((a, b) => a.waitMs - b.waitMs)[0] ?? null;
 }

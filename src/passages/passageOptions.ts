@@ -91,6 +91,11 @@ export function isMarginal({ departureWindow, arrivalWindow }: PassageOption): b
   return departureWindow.isMarginal || arrivalWindow.isMarginal;
 }
 
+/** A boat leaves through a locking at the end of its one minute of departure. */
+export function getEarliestMs(option: PassageOption, end: 'departure' | 'arrival'): number {
+  return option.departureWindow.isLocking ? option[end].endMs : option[end].startMs;
+}
+
 function getDaylightMs({ daylightDeparture }: PassageOption): number {
   return daylightDeparture ? getDurationMs(daylightDeparture) : 0;
 }

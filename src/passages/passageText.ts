@@ -4,7 +4,7 @@ import { MS_PER_DAY } from '@/time/durations';
 import { getDurationMs, type Interval } from '@/time/intervals';
 import { getLocalDate, getUtcOffsetMs } from '@/time/zones';
 
-import type { Passage, PassageOption } from './passageOptions';
+import { getEarliestMs, type Passage, type PassageOption } from './passageOptions';
 
 const RANGE_SEPARATOR = '\u00a0– ';
 
@@ -23,7 +23,10 @@ export function describeDeparture(
 ): string {
   if (isUnrestricted(option)) return locale.i18n.getFixedT(null, 'passages')('anyTime');
   const { departure, departureWindow } = option;
-  const times = formatTimes(locale, departure, from.timeZone, departureWindow.isLocking);
+  // A locking at 00:00 is listed under the date before, so it names its day.
+  const times = departureWindow.isLocking
+    ? locale.formatter.formatDayTime(departure.endMs, from.timeZone, departure.startMs)
+    : formatRange(locale, departure, from.timeZone);
   return markApproximate(locale, times, option);
 }
 
@@ -33,19 +36,22 @@ export function describeArrival(
   { from, to, durationMs }: Passage,
   option: PassageOption,
 ): string {
-  const { formatDate, formatDuration } = locale.formatter;
+  const { formatDate, formatDuration, formatTime } = locale.formatter;
   if (isUnrestricted(option)) {
     return locale.i18n.getFixedT(null, 'passages')('later', {
       duration: formatDuration(durationMs),
     });
   }
   const { arrival, departure, departureWindow } = option;
-  const times = formatTimes(locale, arrival, to.timeZone, departureWindow.isLocking);
-  const date = getLocalDate(arrival.startMs, to.timeZone);
+  const earliestMs = getEarliestMs(option, 'arrival');
+  const times = departureWindow.isLocking
+    ? formatTime(earliestMs, to.timeZone)
+    : formatRange(locale, arrival, to.timeZone);
+  const date = getLocalDate(earliestMs, to.timeZone);
   const isSameDate = date === getLocalDate(departure.startMs, from.timeZone);
   const hasOwnDay = getDurationMs(arrival) >= MS_PER_DAY;
-  const text = markApproximate(locale, times, option);
-  return isSameDate || hasOwnDay ? text : `${formatDate(date, 'weekday')} ${text}`;
+  const text = isSameDate || hasOwnDay ? times : `${formatDate(date, 'weekday')} ${times}`;
+  return markApproximate(locale, text, option);
 }
 
 /** Both harbours stay open for as far as the search looks. */
@@ -57,15 +63,10 @@ function isAlwaysOpen({ startMs, endMs }: AccessWindow): boolean {
   return startMs === -Infinity && endMs === Infinity;
 }
 
-function formatTimes(
-  { formatter }: Locale,
-  interval: Interval,
-  timeZone: string,
-  isSingleMoment: boolean,
-): string {
-  if (isSingleMoment) return formatter.formatTime(interval.endMs, timeZone);
-  if (getDurationMs(interval) < MS_PER_DAY)
+function formatRange({ formatter }: Locale, interval: Interval, timeZone: string): string {
+  if (getDurationMs(interval) < MS_PER_DAY) {
     return formatter.formatTimeRange(interval, timeZone, RANGE_SEPARATOR);
+  }
   return [interval.startMs, interval.endMs]
     .map(
       (timeMs) =>

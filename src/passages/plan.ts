@@ -41,6 +41,14 @@ export function changeHarbours(plan: Plan, fromId: string | null, toId: string |
   };
 }
 
+/** Choosing the harbour at the other end swaps the two. */
+export function selectEnd(plan: Plan, end: 'from' | 'to', harbourId: string): Plan {
+  const { fromId, toId } = plan;
+  return end === 'from'
+    ? changeHarbours(plan, harbourId, harbourId === toId ? fromId : toId)
+    : changeHarbours(plan, harbourId === fromId ? toId : fromId, harbourId);
+}
+
 /** Rounded up to the minute. */
 export function computeDurationMs(distanceNm: number, speedKn: number): number {
   return roundDecimal((distanceNm / speedKn) * MINUTES_PER_HOUR, 0, 'up') * MS_PER_MINUTE;

@@ -64,3 +64,11 @@ test('a lapsed subscription hides every time of a remembered plan', async () => 
 
   expect(screen.queryByText(/\d\d:\d\d/)).toBeNull();
 });
+
+test('a destination that needs notice says how much', async () => {
+  await renderApp({ url: '/passage?from=honfleur&to=le-havre-quinette', time: TIME });
+
+  await enterDistance('12');
+
+  expect(screen.getByText('Ask at least 48 h ahead.')).toBeOnTheScreen();
+});

@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
 
 import { createAccessCalculator } from '@/harbours/accessCalculator';
+import { needsBooking } from '@/harbours/harbour';
 import { createLocale } from '@/i18n/locale';
 import { assessOption, forecastPassage } from '@/passages/passageForecast';
 import { findPassageOptions } from '@/passages/passageOptions';
 import { describeArrival, describeDeparture, getPassageLocale } from '@/passages/passageText';
-import { changeHarbours, computeDurationMs, EMPTY_PLAN } from '@/passages/plan';
+import { changeHarbours, computeDurationMs, EMPTY_PLAN, selectEnd } from '@/passages/plan';
 import { createTideCatalogue } from '@/tides/catalogue';
 import { containsTime } from '@/time/intervals';
 import { addDays } from '@/time/localDate';
@@ -45,7 +46,9 @@ function describeOption({ passage }, option) {
 
 test('the proposed minutes are exactly those that leave and arrive inside windows', () => {
   const calculator = createCalculator();
-  const anyHarbour = fc.constantFrom(...harbours.filter((harbour) => !harbour.noTimesReason));
+  const anyHarbour = fc.constantFrom(
+    ...harbours.filter((harbour) => !harbour.noTimesReason && !needsBooking(harbour, '2027-01-01')),
+  );
   fc.assert(
     fc.property(
       anyHarbour,
@@ -136,6 +139,21 @@ test('a departure through a locking counts from the locking itself', () => {
   });
 });
 
+test('the time to spare after a locking counts from the arrival that is shown', () => {
+  const plan = planPassage('morlaix', 'dahouet', '2027-06-05', { distanceNm: 60 });
+  const [option] = plan.dayOptions;
+
+  expect(assessOption(plan.calculator, plan.passage, option).spareMs).toBe(
+    option.arrivalWindow.endMs - option.arrival.endMs,
+  );
+});
+
+test('a locking at midnight names its day', () => {
+  const plan = planPassage('honfleur', 'hansweert-sluis', '2027-06-05');
+
+  expect(describeOption(plan, plan.dayOptions.at(-1))[0]).toBe('about Sun 00:00');
+});
+
 test('two 24-hour locks can be left at any time', () => {
   const plan = planPassage('hansweert-sluis', 'terneuzen-oostsluis', '2027-06-05');
 
@@ -174,6 +192,18 @@ test('a draught over the destination’s limit is named as the obstacle', () => 
   expect(obstacle.state.reason).toBe('draught');
 });
 
+describe('a destination that is shut for the neaps', () => {
+  const plan = planPassage('dahouet', 'binic', '2027-06-28', { distanceNm: 10 });
+
+  test('is named as the obstacle', () => {
+    expect(plan.obstacle).toMatchObject({ harbour: { id: 'binic' }, state: { reason: 'neaps' } });
+  });
+
+  test('is not offered with a wait of several days', () => {
+    expect(plan.shortestWait).toBeNull();
+  });
+});
+
 test('with no feasible departure, the shortest wait ends when the destination opens', () => {
   const { calculator, dayOptions, passage, shortestWait } = planPassage(
     'dahouet',
@@ -194,4 +224,10 @@ test.each([
   const plan = { ...EMPTY_PLAN, fromId: 'a', toId: 'b', distanceNm: 24 };
 
   expect(changeHarbours(plan, fromId, toId).distanceNm).toBe(expected);
+});
+
+test('choosing the departure harbour as the destination swaps the two', () => {
+  const plan = { ...EMPTY_PLAN, fromId: 'a', toId: 'b' };
+
+  expect(selectEnd(plan, 'to', 'a')).toMatchObject({ fromId: 'b', toId: 'a' });
 });

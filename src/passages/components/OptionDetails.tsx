@@ -77,7 +77,7 @@ export function OptionDetails({
       {isPartlyDark && daylightDeparture && (
         <ListRow
           title={t('details.forDaylight')}
-          value={formatTimeRange(daylightDeparture, from.timeZone)}
+          subtitle={t('leave', { times: formatTimeRange(daylightDeparture, from.timeZone) })}
         />
       )}
     </Section>

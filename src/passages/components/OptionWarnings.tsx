@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeNeapingGap } from '@/harbours/accessText';
+import { describeNotice } from '@/harbours/ruleText';
 import { useLocale } from '@/i18n/hooks/useLocale';
 import { useNowMs } from '@/time/hooks/useClock';
 import { getLocalDate } from '@/time/zones';
@@ -29,6 +30,14 @@ export function OptionWarnings({
   const uncheckedHarbours = [from, to].filter((harbour) => harbour.governingLevel === null);
   return (
     <>
+      {[from, to].map((harbour) => {
+        const noticeText = describeNotice(locale, harbour);
+        return (
+          noticeText !== null && (
+            <Notice key={harbour.id} icon="call" title={harbour.shortName} message={noticeText} />
+          )
+        );
+      })}
       {risks.arrivalGap && (
         <Notice
           title={t('warning.neaped', { harbour: to.shortName })}

@@ -9,16 +9,18 @@ export function PassageHeading({
   subtitle,
 }: {
   title: string;
-  subtitle: string;
+  subtitle?: string;
 }): ReactElement {
   return (
     <View style={styles.heading}>
       <AppText variant="headline" role="heading">
         {title}
       </AppText>
-      <AppText variant="label" weight="medium">
-        {subtitle}
-      </AppText>
+      {subtitle !== undefined && (
+        <AppText variant="label" weight="medium">
+          {subtitle}
+        </AppText>
+      )}
     </View>
   );
 }

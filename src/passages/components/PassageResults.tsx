@@ -14,6 +14,7 @@ import { Notice } from '@/ui/components/Notice';
 import { assessOption, forecastPassage, SEARCH_DAY_COUNT } from '../passageForecast';
 import { selectBestOption, type Passage, type PassageOption } from '../passageOptions';
 import { describeArrival, describeDeparture, getPassageLocale } from '../passageText';
+import { HarbourNotes } from './HarbourNotes';
 import { NoDeparture } from './NoDeparture';
 import { OptionDetails } from './OptionDetails';
 import { OptionList } from './OptionList';
@@ -66,12 +67,13 @@ export function PassageResults({
           <PassageDiagram passage={passage} option={option} />
         </>
       ) : (
-        <NoDeparture passage={passage} forecast={forecast} />
+        <NoDeparture passage={passage} forecast={forecast} referenceMs={day.startMs} />
       )}
       <ExpiryNotice />
       {inputs}
       <Notice tone="neutral" icon="swap-horizontal" message={t('streams')} />
       {selection && <OptionDetails {...selection} />}
+      {option && <HarbourNotes harbours={[passage.from, passage.to]} />}
       {option && renderAlert(passage, option.departure)}
       <AllowanceNotice
         period={{

@@ -93,6 +93,7 @@ export function PassageScreen({ fromId, toId, renderAlert }: PassageScreenProps)
         onDatePress={() => setIsPickingDate(true)}
         onSwap={() => changePlan(changeHarbours(plan, plan.toId, plan.fromId))}
       >
+        {gatedCalculator.status !== 'ready' && <PassageHeading title={t('intro.title')} />}
         <GatedContent gated={gatedCalculator} promptVariant="card">
           {renderPlan}
         </GatedContent>

@@ -12,7 +12,7 @@ import { useColors } from '@/ui/hooks/useColors';
 import { useLayout } from '@/ui/hooks/useLayout';
 import { GUTTER, RADII, SPACING } from '@/ui/theme/metrics';
 
-import { changeHarbours, computeMinDistanceNm, type Plan } from '../plan';
+import { computeMinDistanceNm, selectEnd, type Plan } from '../plan';
 import { PaceSheet } from './PaceSheet';
 
 interface PlanInputsProps {
@@ -30,11 +30,7 @@ export function PlanInputs({ plan, from, to, onChange }: PlanInputsProps): React
   const minDistanceNm = from && to ? computeMinDistanceNm(from, to) : null;
 
   function selectHarbour(harbourId: string): void {
-    onChange(
-      openSheet === 'from'
-        ? changeHarbours(plan, harbourId, plan.toId)
-        : changeHarbours(plan, plan.fromId, harbourId),
-    );
+    onChange(selectEnd(plan, openSheet === 'from' ? 'from' : 'to', harbourId));
   }
 
   const distance =
@@ -110,13 +106,13 @@ function InputTile({ label, value, prompt, onPress }: InputTileProps): ReactElem
       onPress={onPress}
       style={[styles.tile, tileStyle]}
     >
-      <View style={styles.texts}>
+      <View style={styles.labelLine}>
         <AppText color="textSecondary">{label}</AppText>
-        <AppText variant="label" weight="bold" color={value === null ? 'primary' : 'textPrimary'}>
-          {value ?? prompt}
-        </AppText>
+        <Icon name="chevron-expand" size={18} color="primary" />
       </View>
-      <Icon name="chevron-expand" size={18} color="primary" />
+      <AppText variant="label" weight="bold" color={value === null ? 'primary' : 'textPrimary'}>
+        {value ?? prompt}
+      </AppText>
     </PressTarget>
   );
 }
@@ -125,12 +121,10 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   tile: {
     flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingLeft: GUTTER,
     paddingRight: SPACING.md,
     paddingVertical: 10,
     borderRadius: RADII.group,
   },
-  texts: { flex: 1 },
+  labelLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

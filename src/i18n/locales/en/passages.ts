@@ -54,10 +54,10 @@ export const passages = {
     noFallback: 'No later window known',
     leaving: 'Leaving',
     arriving: 'Arriving',
-    forDaylight: 'For daylight at both ends, leave',
+    forDaylight: 'For daylight at both ends',
   },
   warning: {
-    neaped: 'You could be neaped at {{harbour}}',
+    neaped: 'You could be neaped or shut in at {{harbour}}',
     lastExit: 'Last way out of {{harbour}}',
     nextExit: 'Miss it and you cannot leave until {{date}}.',
     marginal: 'Marginal window',

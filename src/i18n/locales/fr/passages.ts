@@ -47,10 +47,10 @@ export const passages: Translation<typeof english> = {
     daylight: 'De jour',
     mixed: 'En partie de nuit',
     dark: 'De nuit',
-    marginal: 'Limite',
+    marginal: 'Très juste',
   },
   details: {
-    spare: 'Marge de temps',
+    spare: 'Temps en réserve',
     spareDetail: 'En partant au plus tôt',
     missed: 'Si vous arrivez trop tard',
     nextEntry: 'Entrée suivante {{time}}',
@@ -64,14 +64,14 @@ export const passages: Translation<typeof english> = {
     neaped: 'Risque de rester bloqué à {{harbour}}',
     lastExit: 'Dernière sortie de {{harbour}}',
     nextExit: 'Si vous la manquez, vous ne sortirez pas avant le {{date}}.',
-    marginal: 'Créneau limite',
+    marginal: 'Créneau très juste',
     marginalDetail:
-      'La marée couvre à peine votre tirant d’eau et votre pied de pilote. Un peu moins d’eau le ferme.',
+      'La marée couvre à peine votre tirant d’eau et votre pied de pilote. Avec un peu moins d’eau, vous ne passez plus.',
     depthNotChecked:
       'Aucune cote n’est connue pour {{harbours}}\u00a0: la profondeur n’y a pas été vérifiée.',
   },
   none: {
-    title: 'Aucun départ ce jour',
+    title: 'Aucun départ ce jour-là',
     tryLater: 'Les deux créneaux ne concordent pas. Essayez un autre jour ou une autre vitesse.',
     nothingAhead:
       'Les deux créneaux ne concordent pas dans les {{dayCount}} prochains jours. Essayez une autre vitesse.',

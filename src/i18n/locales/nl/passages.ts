@@ -9,7 +9,7 @@ export const passages: Translation<typeof english> = {
   swap: 'Havens omwisselen',
   changeDate: '{{date}}. Datum wijzigen',
   streams: 'Getijstroom is niet meegerekend. Houd er rekening mee in je snelheid.',
-  unit: { nm: 'NM', kn: 'kn' },
+  unit: { nm: 'zm', kn: 'kn' },
   intro: {
     title: 'Tocht plannen',
     harbours:
@@ -53,22 +53,22 @@ export const passages: Translation<typeof english> = {
     spare: 'Speling',
     spareDetail: 'Bij het vroegste vertrek',
     missed: 'Als je te laat aankomt',
-    nextEntry: 'Weer naar binnen {{time}}',
+    nextEntry: 'Volgende kans {{time}}',
     wait: '{{duration}} wachten',
     noFallback: 'Geen later venster bekend',
     leaving: 'Vertrek',
     arriving: 'Aankomst',
-    forDaylight: 'Vertrek voor daglicht aan beide kanten',
+    forDaylight: 'Vertrek en aankomst bij daglicht',
   },
   warning: {
-    neaped: 'Je kunt vast komen te liggen in {{harbour}}',
+    neaped: 'Kans dat je niet meer weg kunt uit {{harbour}}',
     lastExit: 'Laatste kans om uit {{harbour}} weg te komen',
     nextExit: 'Mis je die, dan kun je pas op {{date}} weg.',
     marginal: 'Krap venster',
     marginalDetail:
-      'Het tij dekt je diepgang en marge maar net. Met iets minder water is het dicht.',
+      'Er staat maar net genoeg water voor je diepgang en marge. Met iets minder kom je er niet door.',
     depthNotChecked:
-      'Van {{harbours}} is geen peil bekend, dus de diepte is daar niet gecontroleerd.',
+      'Van {{harbours}} is geen drempel- of bodemhoogte bekend, dus de diepte is daar niet gecontroleerd.',
   },
   none: {
     title: 'Geen vertrek op deze dag',
@@ -76,10 +76,10 @@ export const passages: Translation<typeof english> = {
     nothingAhead:
       'De twee vensters sluiten de komende {{dayCount}} dagen niet aan. Probeer een andere snelheid.',
     noTimes: 'Geen tijden voor {{harbour}}',
-    tooDeep: '{{harbour}} is dicht voor je boot',
+    tooDeep: '{{harbour}} is gesloten voor je boot',
     openHarbour: 'Bekijk {{harbour}}',
     waitTitle: 'Alleen met wachten',
-    wait: 'Vertrek je om {{time}}, dan wacht je {{duration}} voor {{harbour}}. Ga na of je daar veilig kunt blijven drijven.',
+    wait: 'Vertrek je om {{time}}, dan wacht je {{duration}} voor {{harbour}}. Ga na of je daar veilig kunt wachten zonder droog te vallen.',
   },
-  list: { sameDay: 'Ook op deze dag', best: 'Beste keuzes in {{dayCount}} dagen' },
+  list: { sameDay: 'Ook op deze dag', best: 'Beste vertrektijden, komende {{dayCount}} dagen' },
 };
