@@ -90,7 +90,7 @@ export const access: Translation<typeof english> = {
     schedule: '{{dates}}\u00a0: {{times}}',
     daily: 'Tous les jours',
     onTheHour: 'à chaque heure ronde',
-    pastTheHour: 'toutes les heures, à la minute {{minute}}',
+    pastTheHour: 'toutes les heures, à H+{{minute}}',
     onRequest: 'Ouverture sur demande.',
     notice: 'Prévenez au moins {{duration}} à l’avance.',
     wholeHours: '{{hours}}\u00a0h',

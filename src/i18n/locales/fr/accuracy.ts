@@ -64,7 +64,7 @@ export const accuracy: Translation<typeof english> = {
     derived: 'Déduits des marégraphes voisins',
     compared: 'Comparés aux annuaires officiels',
     footer:
-      'Les marées sont calculées sur cet appareil avec jusqu’à {{constituentCount}} composantes harmoniques. La plupart des points français n’ont été comparés que sur une semaine. Chaque annuaire renvoie aux chiffres de son point.',
+      'Les marées sont calculées sur cet appareil avec jusqu’à {{constituentCount}} composantes harmoniques. La plupart des points français n’ont été comparés que sur une semaine. La page de chaque point donne ses propres chiffres.',
   },
   credits: {
     title: 'Sources',

@@ -96,7 +96,7 @@ export const figures: Translation<typeof english> = {
     title: 'Pour votre bateau',
     incomplete: 'Complétez les données ci-dessus pour voir les créneaux.',
     requiredHeight: 'Il faut à votre bateau {{height}} de marée au-dessus du zéro des cartes.',
-    depthNotChecked: 'La hauteur d’eau n’est pas vérifiée.',
+    depthNotChecked: 'La profondeur n’est pas vérifiée.',
     needsLevel: 'Saisissez une cote pour obtenir des créneaux.',
     needsRule: 'Saisissez une règle d’ouverture ou des horaires pour obtenir des créneaux.',
     needsTimes: 'Saisissez des horaires publiés pour obtenir des créneaux.',

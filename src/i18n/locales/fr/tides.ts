@@ -73,7 +73,7 @@ export const tides: Translation<typeof english> = {
   picker: {
     title: 'Point de référence',
     open: 'Choisir un point de référence',
-    search: 'Rechercher un nom',
+    search: 'Rechercher par nom',
     recent: 'Récents',
     nearest: 'Les plus proches',
     distance: '{{distance}} M',

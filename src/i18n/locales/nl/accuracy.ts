@@ -6,7 +6,7 @@ export const accuracy: Translation<typeof english> = {
   rowTitle: 'Nauwkeurigheid van het getij',
   summary: {
     checked: 'Meestal binnen {{time}} en {{height}} van de officiële tafels',
-    timesOnly: 'Meestal binnen {{time}} van de officiële tafels; hoogten niet gecontroleerd',
+    timesOnly: 'Meestal binnen {{time}} van de officiële tafels; hoogtes niet gecontroleerd',
     fitted: 'Afgestemd op een officiële tafel; niet onafhankelijk gecontroleerd',
     unchecked: 'Niet vergeleken met officiële tafels',
   },
@@ -30,18 +30,18 @@ export const accuracy: Translation<typeof english> = {
   },
   methodTitle: 'Hoe dit getij is berekend',
   method: {
-    gauge: 'Uit de metingen van een officiële peilmeter op of vlak bij deze plaats.',
+    gauge: 'Uit de metingen van een officieel meetstation op of vlak bij deze plaats.',
     gauge_calibrated:
-      'Uit officiële peilmetingen op of bij deze plaats, daarna afgestemd op één jaar van de tafel van Rijkswaterstaat en gecontroleerd op een ander jaar.',
+      'Uit officiële waterstandsmetingen op of bij deze plaats, daarna afgestemd op één jaar van de tafel van Rijkswaterstaat en gecontroleerd op een ander jaar.',
     secondary:
-      'Afgeleid van naburige peilmeters, met de standen en het tijdsverschil die Shom voor deze haven publiceert.',
+      'Afgeleid van naburige meetstations, met de standen en het tijdsverschil die Shom voor deze haven publiceert.',
     secondary_without_et:
-      'Afgeleid van naburige peilmeters, met de standen die Shom voor deze haven publiceert. Er was geen tijdsverschil beschikbaar, dus de tijden zijn minder zeker.',
+      'Afgeleid van naburige meetstations, met de standen die Shom voor deze haven publiceert. Er was geen tijdsverschil beschikbaar, dus de tijden zijn minder zeker.',
     secondary_time_fitted:
-      'Afgeleid van naburige peilmeters, met de standen die Shom voor deze haven publiceert. De tijden zijn afgestemd op één week van een officiële tafel.',
-    interpolated: 'Geïnterpoleerd tussen de peilmeters van Duinkerke en Cadzand.',
+      'Afgeleid van naburige meetstations, met de standen die Shom voor deze haven publiceert. De tijden zijn afgestemd op één week van een officiële tafel.',
+    interpolated: 'Geïnterpoleerd tussen de meetstations van Duinkerke en Cadzand.',
     secondary_from_published_extremes:
-      'Geschaald van de peilmeter van St Helier naar de gepubliceerde hoogste en laagste standen van deze haven, zonder tijdsverschil.',
+      'Geschaald van het meetstation van St Helier naar de gepubliceerde hoogste en laagste standen van deze haven, zonder tijdsverschil.',
   },
   caveat: {
     river_flow: 'De waterstand hangt hier ook af van de rivierafvoer, en die wordt niet voorspeld.',
@@ -58,11 +58,11 @@ export const accuracy: Translation<typeof english> = {
   coverage: {
     title: 'Waar de getijden vandaan komen',
     points: 'Referentiepunten',
-    gauge: 'Uit officiële peilmetingen',
-    derived: 'Afgeleid van naburige peilmeters',
+    gauge: 'Uit officiële waterstandsmetingen',
+    derived: 'Afgeleid van naburige meetstations',
     compared: 'Vergeleken met officiële tafels',
     footer:
-      'De getijden worden op dit toestel berekend uit maximaal {{constituentCount}} harmonische componenten. De meeste Franse punten zijn maar over één week vergeleken. Elke getijtafel verwijst naar de cijfers van het eigen punt.',
+      'De getijden worden op dit apparaat berekend uit maximaal {{constituentCount}} harmonische componenten. De meeste Franse punten zijn maar over één week vergeleken. Elke getijtafel verwijst naar de cijfers van het eigen punt.',
   },
   credits: {
     title: 'Bronnen',

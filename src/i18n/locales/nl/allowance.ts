@@ -21,12 +21,12 @@ export const allowance: Translation<typeof english> = {
     prediction: 'Voorspelling',
   },
   scope:
-    'Ze geldt voor elk dieptevenster, deuren die op waterstand werken, water onder de kiel, widgets en meldingen. Gepubliceerde openingstijden, getijtafels en bewaarde peilingen veranderen niet.',
+    'De verlaging geldt voor vensters die van de diepte afhangen, deuren die op waterstand werken, water onder de kiel, widgets en meldingen. Gepubliceerde openingstijden, getijtafels en opgeslagen lodingen veranderen niet.',
   clear: 'Verlaging verwijderen',
   notice: {
     title: 'Rekent met {{height}} minder water',
     until: 'Tot {{time}}',
-    add: 'Reken met hoge druk of wind',
+    add: 'Reken met hoge luchtdruk of wind',
   },
   notInTables: '{{height}}, niet toegepast op getijtafels',
 };

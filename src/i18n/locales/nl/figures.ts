@@ -42,11 +42,11 @@ export const figures: Translation<typeof english> = {
     footer:
       'Kies een punt op hetzelfde water. Op een rivier of achter een kering kan het dichtstbijzijnde uren afwijken.',
     required: 'Kies een referentiepunt.',
-    noLandDatum: 'NAP- en TAW-peilen zijn op dit punt niet om te rekenen. Kies een ander punt.',
+    noLandDatum: 'NAP- en TAW-hoogtes zijn op dit punt niet om te rekenen. Kies een ander punt.',
   },
   levels: {
-    title: 'Peilen',
-    datum: 'Hoogten ten opzichte van',
+    title: 'Hoogtes',
+    datum: 'Hoogtes ten opzichte van',
     chartDatum: 'Reductievlak',
     footer: 'Hoogte boven {{datum}}. Typ een minteken voor een diepte eronder.',
     labels: { sillLevel: 'Drempel', approachLevel: 'Aanloop', bottomLevel: 'Droogvalhoogte' },
@@ -95,7 +95,7 @@ export const figures: Translation<typeof english> = {
     incomplete: 'Vul de gegevens hierboven aan om de vensters te zien.',
     requiredHeight: 'Je boot heeft een waterstand van {{height}} boven het reductievlak nodig.',
     depthNotChecked: 'De diepte is niet gecontroleerd.',
-    needsLevel: 'Vul een peil in om vensters te krijgen.',
+    needsLevel: 'Vul een hoogte in om vensters te krijgen.',
     needsRule: 'Vul een openingsregel of gepubliceerde tijden in om vensters te krijgen.',
     needsTimes: 'Vul gepubliceerde tijden in om vensters te krijgen.',
   },
@@ -126,7 +126,7 @@ export const figures: Translation<typeof english> = {
     withdrawnValue: 'Ingetrokken waarde: {{field}}.',
     updatedTimes: 'De kalender is gewijzigd op een datum waarvoor je tijden had ingevuld.',
     stillApplies: 'Jouw gegeven blijft gelden.',
-    review: 'Bewaar om het jouwe te houden, of wis het om de bekende waarde te gebruiken.',
+    review: 'Sla op om het jouwe te houden, of wis het om de bekende waarde te gebruiken.',
     removedTitle: 'Niet meer in de gegevens van Halftide',
     removed:
       'Een update heeft deze haven verwijderd. Ze blijft staan vanwege jouw gegevens; controleer die bij het havenkantoor.',

@@ -38,7 +38,7 @@ export const tides: Translation<typeof english> = {
     low: 'Dubbel laagwater: {{first}} en {{last}}',
   },
   stand: 'Lange stilstand: {{times}}',
-  datum: 'Hoogten boven het reductievlak',
+  datum: 'Hoogtes boven het reductievlak',
   curve: {
     label: 'Getijkromme voor {{date}}',
     rising: '{{time}} {{height}}, stijgend',
