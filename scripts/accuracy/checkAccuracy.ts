@@ -7,7 +7,7 @@ import { compareCoefficients, type CoefficientComparison } from './compareCoeffi
 import { compareTable, computeAccuracy, type TableComparison } from './compareTables';
 import { readOfficialTables, readPublishedCoefficients } from './readOfficialTables';
 
-export interface AccuracyReport {
+interface AccuracyReport {
   /** One row for each table. */
   readonly csv: string;
   /** The records that have a table, with their new `accuracy`. */

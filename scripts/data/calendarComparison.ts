@@ -10,7 +10,7 @@ import { parseCalendar } from '../calendarImport/parseCalendar';
 /** Shallow enough that the gate, not the depth, sets the window. */
 const BOAT = { draughtM: 0.8, marginM: 0.2 };
 
-export interface CalendarComparison {
+interface CalendarComparison {
   readonly publishedCount: number;
   /** Published windows that no computed window overlaps. */
   readonly missedCount: number;

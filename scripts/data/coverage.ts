@@ -1,7 +1,7 @@
 import { REGIONS } from '@/geo/regions';
 import type { Harbour } from '@/harbours/harbour';
 
-export interface Coverage {
+interface Coverage {
   readonly records: number;
   readonly withTimes: number;
   /** Of those with times, the harbours whose windows take the draught into account. */

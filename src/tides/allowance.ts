@@ -1,11 +1,20 @@
 import { z } from 'zod';
 
 import { floorToMinute, MS_PER_DAY } from '@/time/durations';
-import { containsTime, intersectIntervals, subtractIntervals } from '@/time/intervals';
-import type { Interval } from '@/time/intervals';
+import {
+  containsTime,
+  intersectIntervals,
+  subtractIntervals,
+  type Interval,
+} from '@/time/intervals';
 
-import { findHeightRange, predictHeight, sampleTideCurve } from './heights';
-import type { HeightRange, TideSample } from './heights';
+import {
+  findHeightRange,
+  predictHeight,
+  sampleTideCurve,
+  type HeightRange,
+  type TideSample,
+} from './heights';
 import type { TideModel } from './tideModel';
 
 export const STANDARD_PRESSURE_HPA = 1013;

@@ -8,7 +8,7 @@ export interface TideCatalogue {
   getModel(id: string): TideModel | null;
 }
 
-export interface CatalogueEntry {
+interface CatalogueEntry {
   readonly point: ReferencePoint;
   readHarmonics(): Pick<ReferencePointRecord, 'amplitudesM' | 'phasesDeg'>;
 }

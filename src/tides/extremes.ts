@@ -16,7 +16,7 @@ export interface TideExtreme extends TurningPoint {
   readonly lastPeakMs: number;
 }
 
-export interface TideState {
+interface TideState {
   readonly isRising: boolean;
   readonly previous: TideExtreme;
   readonly next: TideExtreme;

@@ -12,7 +12,7 @@ export interface PointGroup {
   readonly points: readonly ReferencePoint[];
 }
 
-export interface SearchablePoint {
+interface SearchablePoint {
   readonly point: ReferencePoint;
   readonly searchKey: string;
 }

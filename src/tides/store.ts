@@ -4,8 +4,12 @@ import type { Services } from '@/services/Services';
 import { createObservable, subscribeToAll, type Observable } from '@/storage/observable';
 import { loadStoredValue } from '@/storage/storedValue';
 
-import { allowanceSchema, createAllowance } from './allowance';
-import type { AllowanceReading, LowWaterAllowance } from './allowance';
+import {
+  allowanceSchema,
+  createAllowance,
+  type AllowanceReading,
+  type LowWaterAllowance,
+} from './allowance';
 import type { TideCatalogue } from './catalogue';
 import { loadTideCatalogue } from './repository';
 

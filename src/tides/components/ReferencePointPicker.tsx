@@ -15,8 +15,13 @@ import { GUTTER, SPACING } from '@/ui/theme/metrics';
 
 import { useTideCatalogue } from '../hooks/useTideCatalogue';
 import { useTideStore } from '../hooks/useTideStore';
-import { createPointIndex, findNearestPoints, groupPoints } from '../pointSearch';
-import type { PointFilter, PointGroup } from '../pointSearch';
+import {
+  createPointIndex,
+  findNearestPoints,
+  groupPoints,
+  type PointFilter,
+  type PointGroup,
+} from '../pointSearch';
 import { LocateButton } from './LocateButton';
 import { ReferencePointList } from './ReferencePointList';
 

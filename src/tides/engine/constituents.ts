@@ -11,12 +11,12 @@ const J2000_MS = Date.UTC(2000, 0, 1, 12);
 const MS_PER_CENTURY = 876_600 * MS_PER_HOUR;
 
 /** An angle that grows linearly with time. */
-export interface LinearAngle {
+interface LinearAngle {
   readonly radiansAtJ2000: number;
   readonly radiansPerMs: number;
 }
 
-export interface Constituent extends LinearAngle {
+interface Constituent extends LinearAngle {
   readonly name: string;
   readonly nodalTerms: readonly { readonly fundamental: string; readonly multiplier: number }[];
   readonly rwsNodalScale: number | undefined;

@@ -31,7 +31,7 @@ export function findNights(position: Position, period: Interval): Interval[] {
   return subtractIntervals([period], findDaylightIntervals(position, period));
 }
 
-export function NightLayer({ geometry, nights }: NightLayerProps): ReactElement {
+export function NightLayer({ geometry, nights }: NightLayerProps): ReactElement | null {
   const { width, height, period, getX } = geometry;
   const { nightOverlay, textPrimary } = useColors();
   const id = useSvgId();
@@ -50,6 +50,8 @@ export function NightLayer({ geometry, nights }: NightLayerProps): ReactElement 
     ];
     return [...(startMs > period.startMs ? dusk : []), ...(endMs < period.endMs ? dawn : [])];
   });
+  // Android fills a shape in black when its gradient has no stops.
+  if (stops.length === 0) return null;
   return (
     <G>
       <Defs>

@@ -28,7 +28,6 @@ import { TideTableLinks } from './TideTableLinks';
 interface TideTablePageProps {
   point: ReferencePoint;
   model: TideModel;
-  /** Null follows the clock. */
   initialDate: LocalDate | null;
   trailing: ReactNode;
   onTitlePress(): void;
@@ -44,8 +43,9 @@ export function TideTablePage({
 }: TideTablePageProps): ReactElement {
   const { t } = useTranslation('tides');
   const [view, setView] = useState<(typeof VIEWS)[number]>('day');
-  const [chosenDate, setChosenDate] = useState(initialDate);
   const today = getLocalDate(useNowMs(), point.tz);
+  // Null follows the clock, so a table left open overnight moves on to the new day.
+  const [chosenDate, setChosenDate] = useState(initialDate === today ? null : initialDate);
   const date = chosenDate ?? today;
   const gatedDay = useGated(() => computeTideDay(model, point, date));
   const pageProps = { title: point.name, subtitle: t('title'), ...headerProps };
