@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
+import englishTexts from './assets/locales/en.json';
+
 const LANGUAGES = ['en', 'fr', 'nl'];
 const ICON_BACKGROUND_COLOR = '#081C3E';
 
@@ -57,6 +59,7 @@ const config: ExpoConfig = {
   name: variant.name,
   slug: 'halftide',
   version: '1.0.0',
+  platforms: ['ios', 'android'],
   scheme: variant.scheme,
   icon: `./assets/images/icon${variant.tag}.png`,
   orientation: 'default',
@@ -103,9 +106,11 @@ const config: ExpoConfig = {
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
-  web: { output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
-    'expo-router',
+    // The sitemap is a developer's screen that any link could open.
+    ['expo-router', { sitemap: false }],
+    // Both variants would otherwise claim the scheme of the dev server's QR code.
+    ['expo-dev-client', { addGeneratedScheme: !isProduction }],
     'expo-font',
     'expo-sqlite',
     [
@@ -120,8 +125,7 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Halftide uses your position to place an anchorage and to show where you are on the chart.',
+        locationWhenInUsePermission: englishTexts.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,

@@ -3,12 +3,13 @@ import type { ExpoConfig } from 'expo/config';
 /** The dev project runs in Expo Go, a development build or a browser, so it needs no plugins. */
 const config: ExpoConfig = {
   name: 'Halftide Dev',
+  // A development build opens the QR code only if the root project has the same slug.
   slug: 'halftide',
   version: '1.0.0',
   scheme: 'halftide-dev',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single', favicon: '../assets/images/favicon.png' },
+  web: { output: 'single' },
   experiments: { reactCompiler: true },
   extra: { dataHostPort: process.env.HALFTIDE_DEV_DATA_PORT },
 };
