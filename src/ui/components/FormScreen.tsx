@@ -1,12 +1,10 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '../hooks/useColors';
 import { closeScreen } from '../navigation';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardGuard } from './DiscardGuard';
 import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
 import { ScrollBody } from './ScrollBody';
@@ -40,9 +38,6 @@ export function FormScreen({
   ...bodyProps
 }: FormScreenProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isDirty && !isFinished, ({ data }) => setPendingAction(data.action));
 
   const finish = useEffectEvent(onFinish);
   useEffect(() => {
@@ -75,16 +70,7 @@ export function FormScreen({
         }
       />
       <ScrollBody {...bodyProps} />
-      {pendingAction && (
-        <ConfirmDialog
-          title={t('discard.title')}
-          message={t('discard.message')}
-          confirmLabel={t('discard.confirm')}
-          cancelLabel={t('discard.cancel')}
-          onCancel={() => setPendingAction(null)}
-          onConfirm={() => navigation.dispatch(pendingAction)}
-        />
-      )}
+      <DiscardGuard isDirty={isDirty && !isFinished} />
     </View>
   );
 }

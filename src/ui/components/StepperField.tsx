@@ -72,7 +72,7 @@ export function StepperField<Values extends FieldValues, Output>({
           <AppTextInput
             ref={ref}
             accessibilityLabel={label}
-            accessibilityHint={hint}
+            accessibilityHint={error?.message ?? hint}
             keyboardType="decimal-pad"
             returnKeyType="done"
             placeholder="–"

@@ -57,7 +57,7 @@ export function TextField<Values extends FieldValues, Output>({
         <AppTextInput
           ref={ref}
           accessibilityLabel={label}
-          accessibilityHint={hint}
+          accessibilityHint={error?.message ?? hint}
           returnKeyType="done"
           {...inputProps}
           value={value}
