@@ -3,8 +3,13 @@ import { MS_PER_MINUTE } from '@/time/durations';
 
 import { MAX_NOTIFICATION_COUNT, type Alert } from './alert';
 import { findEarlierTouches, findFollowedEvent } from './alertEvents';
-import { describeEvent, describeLockedAlert, describeLostEvent } from './alertText';
-import type { AlertText, TextContext } from './alertText';
+import {
+  describeEvent,
+  describeLockedAlert,
+  describeLostEvent,
+  type AlertText,
+  type TextContext,
+} from './alertText';
 import { createEventSource } from './eventSource';
 
 export interface PlanContext extends TextContext {

@@ -2,7 +2,7 @@ import type { Notifier } from '@/services/Notifier';
 
 import type { NotificationPlan } from './planNotifications';
 
-export interface Scheduler {
+interface Scheduler {
   /** Makes the notifier's pending notifications match `plan`. Calls must not overlap. */
   applyPlan(plan: NotificationPlan): Promise<void>;
   /** Makes the next plan schedule everything again, as a change of permission requires. */

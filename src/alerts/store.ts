@@ -6,8 +6,12 @@ import type { HarbourStore } from '@/harbours/store';
 import type { LocaleStore } from '@/i18n/store';
 import type { NotificationPermission, Notifier } from '@/services/Notifier';
 import type { Services } from '@/services/Services';
-import { createObservable, deriveObservable, subscribeToAll } from '@/storage/observable';
-import type { Observable } from '@/storage/observable';
+import {
+  createObservable,
+  deriveObservable,
+  subscribeToAll,
+  type Observable,
+} from '@/storage/observable';
 import { loadStoredValue } from '@/storage/storedValue';
 import { createTaskQueue } from '@/storage/taskQueue';
 import { getExpiryMs } from '@/subscription/entitlement';
@@ -21,14 +25,14 @@ import type { AlertEvent, EventSource } from './eventSource';
 import { planNotifications, type PlanContext } from './planNotifications';
 import { createScheduler } from './scheduler';
 
-export interface AlertRequest {
+interface AlertRequest {
   readonly subject: AlertSubject;
   readonly source: EventSource;
   readonly event: AlertEvent;
   readonly leadMin: number;
 }
 
-export type SaveOutcome = 'saved' | 'denied' | 'limitReached';
+type SaveOutcome = 'saved' | 'denied' | 'limitReached';
 
 export interface AlertStore extends Pick<Notifier, 'openSettings' | 'subscribeToTaps'> {
   readonly alerts: Observable<readonly Alert[]>;
@@ -134,8 +138,10 @@ export async function createAlertStore(dependencies: AlertDependencies): Promise
 
     async saveAlert(request) {
       const answer = await notifier.register();
-      if (answer === 'denied' || answer === 'undetermined') return 'denied';
-      return enqueueTask(() => addAlert(request));
+      if (answer === 'granted' || answer === 'inexact') return enqueueTask(() => addAlert(request));
+      // Updates `permission`, from which the form explains the refusal.
+      await enqueueTask(syncNotifications);
+      return 'denied';
     },
 
     deleteAlert: (id) =>

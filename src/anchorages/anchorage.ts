@@ -39,7 +39,7 @@ export interface Anchorage extends AnchorageInput {
 }
 
 /** Keeps no name or position, so that a deleted anchorage leaves neither in the cloud. */
-export interface Tombstone {
+interface Tombstone {
   readonly id: string;
   readonly updatedAt: string;
   readonly deleted: true;

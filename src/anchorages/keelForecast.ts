@@ -49,7 +49,7 @@ export interface KeelState {
   readonly belowMargin: Interval | null;
 }
 
-export interface DepthOutlook {
+interface DepthOutlook {
   readonly minDepthM: number;
   readonly maxDepthM: number;
   /** The least sounding at the start of the 24 hours that keeps the margin throughout them. */

@@ -31,6 +31,7 @@ export const CHART_SOURCES = [
     name: 'IGN',
     credit: 'Institut national de l’information géographique et forestière',
   },
+  { key: 'geoNames', name: 'GeoNames', credit: 'geonames.org · CC BY 4.0' },
   { key: 'naturalEarth', name: 'Natural Earth', credit: 'naturalearthdata.com' },
 ] as const;
 

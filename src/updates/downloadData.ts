@@ -5,7 +5,7 @@ import { parseDataBundle, type DataBundle } from './dataBundle';
 import { manifestSchema, type Manifest } from './manifest';
 
 export const REQUEST_TIMEOUT_MS = 15 * MS_PER_SECOND;
-export const MAX_MANIFEST_BYTE_COUNT = 16 * 1024;
+const MAX_MANIFEST_BYTE_COUNT = 16 * 1024;
 export const MAX_FILE_BYTE_COUNT = 8 * 1024 * 1024;
 
 export async function downloadManifest({

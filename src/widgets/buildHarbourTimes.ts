@@ -16,7 +16,7 @@ export interface AccessInputs {
   readonly allowance: LowWaterAllowance | null;
 }
 
-export interface BuildContext extends AccessInputs {
+interface BuildContext extends AccessInputs {
   /** Starts and ends on a whole hour. */
   readonly period: Interval;
   readonly phraseTable: PhraseTable;

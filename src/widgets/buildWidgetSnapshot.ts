@@ -19,7 +19,7 @@ export interface SnapshotInputs extends AccessInputs {
   createUrl(path: string): string;
 }
 
-export interface BuildOptions {
+interface BuildOptions {
   readonly nowMs: number;
   /** The snapshot ends sooner if the entitlement does. */
   readonly maxDurationMs: number;

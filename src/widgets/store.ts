@@ -17,7 +17,7 @@ import { buildWidgetSnapshot, FULL_DURATION_MS, type SnapshotInputs } from './bu
 import type { WidgetSnapshot } from './snapshot';
 import { createBuild, type Build } from './snapshotBuild';
 
-export type SnapshotState =
+type SnapshotState =
   | { readonly status: 'loading' }
   | { readonly status: 'error' }
   | { readonly status: 'ready'; readonly snapshot: WidgetSnapshot };

@@ -57,6 +57,23 @@ test('with permission refused, the bell explains why and leads to the system set
   expect(services.notifier.calls).toEqual(['register', 'openSettings']);
 });
 
+test('the bell explains a permission that is withdrawn while it is open', async () => {
+  const { services } = await openSheet();
+  services.setControl('Notifications', 'denied');
+
+  await press('Set alert');
+
+  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+});
+
+test('the list shows the allowance that its times include', async () => {
+  const { stores } = await setAlertAndOpenList();
+
+  await act(() => stores.tideStore.saveAllowance({ source: 'gauge', belowPredictionM: 0.3 }));
+
+  expect(screen.getByText(/^Allowing for /)).toBeOnTheScreen();
+});
+
 test.each([
   ['inexact', 'Alerts may come late'],
   ['failing', 'Alerts could not be scheduled'],

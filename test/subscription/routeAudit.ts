@@ -65,17 +65,23 @@ export async function visitRoutes(urls, options) {
   const elementsByUrl = {};
   for (const url of urls) {
     const isChart = url.split('?')[0] === '/';
-    act(() => (isChart ? router.navigate(url) : router.push(url)));
+    act(() => openUrl(url, isChart));
     await flushUpdates(2000);
     const elements = listHostElements(screen.toJSON());
     // The chart stays mounted under every other screen.
     const topScreen = elements.findLast(({ type }) => /^RNS(Modal)?Screen$/.test(type));
     if (!topScreen) throw new Error(`The route "${url}" failed to render`);
     elementsByUrl[url] = isChart ? elements : listHostElements(topScreen);
-    if (router.canGoBack()) act(() => router.back());
   }
   app.unmount();
   return elementsByUrl;
+}
+
+/** Replacing the top screen takes one render of the navigator, where back and push take two. */
+function openUrl(url, isChart) {
+  if (isChart) router.dismissTo(url);
+  else if (router.canGoBack()) router.replace(url);
+  else router.push(url);
 }
 
 async function seedUserData(services) {

@@ -6,6 +6,7 @@ import { useObservable } from '@/storage/hooks/useObservable';
 import { ExpiryNotice } from '@/subscription/components/ExpiryNotice';
 import { SubscribePrompt } from '@/subscription/components/SubscribePrompt';
 import { useEntitlement } from '@/subscription/hooks/useEntitlement';
+import { AllowanceNotice } from '@/tides/components/AllowanceNotice';
 import { useNowMs } from '@/time/hooks/useClock';
 import { PageScreen } from '@/ui/components/PageScreen';
 import { Section } from '@/ui/components/Section';
@@ -36,6 +37,7 @@ export function AlertsScreen(): ReactElement {
       ) : (
         <>
           <ExpiryNotice />
+          {!isLocked && <AllowanceNotice hasSetupLink={false} />}
           {isLocked && <SubscribePrompt variant="card" />}
           <Section footer={t('list.footer')}>
             {alerts.map((alert) => (

@@ -22,14 +22,14 @@ import {
   type MeasurementFormValues,
 } from './measurementForm';
 
-export interface AnchorageFormValues extends MeasurementFormValues {
+interface AnchorageFormValues extends MeasurementFormValues {
   name: string;
   position: Position | null;
   referencePointId: string | null;
   draughtChoice: DraughtChoice;
 }
 
-export interface AnchorageFormContext {
+interface AnchorageFormContext {
   readonly locale: Locale;
   readonly nowMs: number;
   readonly boat: Boat;

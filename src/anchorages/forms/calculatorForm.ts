@@ -12,11 +12,11 @@ import {
   type MeasurementFormValues,
 } from './measurementForm';
 
-export interface CalculatorFormValues extends MeasurementFormValues {
+interface CalculatorFormValues extends MeasurementFormValues {
   draught: string;
 }
 
-export interface Calculation extends DepthMeasurement {
+interface Calculation extends DepthMeasurement {
   readonly draughtM: number;
 }
 

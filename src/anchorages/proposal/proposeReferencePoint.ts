@@ -20,7 +20,7 @@ export interface PointCandidate {
   readonly delayMs: number;
 }
 
-export interface PointProposal {
+interface PointProposal {
   /** Only with `agreed` is the first candidate taken without asking. */
   readonly status: 'agreed' | 'ambiguous' | 'behindDam' | 'outOfRange';
   /** The near points on the same water, nearest first. */

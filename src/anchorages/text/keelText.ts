@@ -5,7 +5,7 @@ import type { KeelState } from '../keelForecast';
 import type { KeelSummary } from '../keelSummary';
 import { describeEventTime, type TimeContext } from './momentText';
 
-export interface KeelAnswer {
+interface KeelAnswer {
   readonly headline: string;
   /** What happens next. */
   readonly emphasis: string;

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useLocale, useLocaleStore } from '@/i18n/hooks/useLocale';
 import { LENGTH_UNITS } from '@/i18n/lengthUnits';
 import { useObservable } from '@/storage/hooks/useObservable';
-import { FieldRow } from '@/ui/components/FieldRow';
+import { ChoiceRow } from '@/ui/components/ChoiceRow';
 import { ListRow } from '@/ui/components/ListRow';
 import { Section } from '@/ui/components/Section';
-import { SegmentedControl } from '@/ui/components/SegmentedControl';
 import { useThemeStore } from '@/ui/hooks/useColors';
 import { useSaveReporter } from '@/ui/hooks/useToast';
 import { THEME_PREFERENCES } from '@/ui/theme/store';
@@ -24,20 +23,18 @@ export function DisplaySection(): ReactElement {
   const reportSave = useSaveReporter();
   return (
     <Section title={t('display.title')} footer={t('display.footer')}>
-      <FieldRow isStacked label={t('display.theme')}>
-        <SegmentedControl
-          options={THEME_PREFERENCES.map((value) => ({ value, label: t(`theme.${value}`) }))}
-          value={selectedTheme}
-          onChange={(value) => reportSave(themePreference.saveValue(value))}
-        />
-      </FieldRow>
-      <FieldRow isStacked label={t('display.units')}>
-        <SegmentedControl
-          options={LENGTH_UNITS.map((value) => ({ value, label: t(`unit.${value}`) }))}
-          value={formatter.lengthUnit}
-          onChange={(value) => reportSave(lengthUnit.saveValue(value))}
-        />
-      </FieldRow>
+      <ChoiceRow
+        label={t('display.theme')}
+        options={THEME_PREFERENCES.map((value) => ({ value, label: t(`theme.${value}`) }))}
+        value={selectedTheme}
+        onChange={(value) => reportSave(themePreference.saveValue(value))}
+      />
+      <ChoiceRow
+        label={t('display.units')}
+        options={LENGTH_UNITS.map((value) => ({ value, label: t(`unit.${value}`) }))}
+        value={formatter.lengthUnit}
+        onChange={(value) => reportSave(lengthUnit.saveValue(value))}
+      />
       <ListRow
         isProminent
         title={t('display.language')}

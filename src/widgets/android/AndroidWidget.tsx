@@ -11,8 +11,13 @@ import { FONT_FAMILIES } from '@/ui/theme/typography';
 
 import { drawCurve, type Size } from '../drawCurve';
 import { STATUS_TEXT_COLORS } from '../statusColors';
-import { appendTime, describeRow } from '../widgetEntry';
-import type { WidgetEntry, WidgetMessage, WidgetRow } from '../widgetEntry';
+import {
+  appendTime,
+  describeRow,
+  type WidgetEntry,
+  type WidgetMessage,
+  type WidgetRow,
+} from '../widgetEntry';
 import { DAY_BAR_HEIGHT, drawDayBar, drawIcon, type IconKind } from './drawShapes';
 import { isClosing } from './refreshTime';
 

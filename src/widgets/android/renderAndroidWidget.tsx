@@ -11,7 +11,7 @@ import { getWidgetEntry } from '../widgetEntry';
 import { AndroidWidget } from './AndroidWidget';
 import { getNextRefreshMs } from './refreshTime';
 
-export interface AndroidWidgetFrame {
+interface AndroidWidgetFrame {
   readonly light: ReactElement;
   readonly dark: ReactElement;
   readonly nextRefreshMs: number;

@@ -15,8 +15,14 @@ import { TEXT_VARIANTS, type TextVariant } from '@/ui/theme/typography';
 
 import { drawCurve } from '../drawCurve';
 import { STATUS_TEXT_COLORS } from '../statusColors';
-import { appendTime, describeRow, listOpenSpans } from '../widgetEntry';
-import type { WidgetEntry, WidgetMessage, WidgetRow } from '../widgetEntry';
+import {
+  appendTime,
+  describeRow,
+  listOpenSpans,
+  type WidgetEntry,
+  type WidgetMessage,
+  type WidgetRow,
+} from '../widgetEntry';
 
 interface PreviewWidgetProps {
   readonly entry: WidgetEntry;

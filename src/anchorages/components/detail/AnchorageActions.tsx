@@ -40,7 +40,7 @@ export function AnchorageActions({ anchorage }: { anchorage: Anchorage }): React
         accessibilityLabel={t('detail.actions')}
         onPress={() => setStep('menu')}
       />
-      {step !== 'closed' && (
+      {step === 'menu' && (
         <ModalSheet title={anchorage.name} onClose={() => setStep('closed')}>
           <Section>
             <ListRow
@@ -59,17 +59,16 @@ export function AnchorageActions({ anchorage }: { anchorage: Anchorage }): React
               onPress={() => setStep('confirming')}
             />
           </Section>
-          {/* Inside the sheet, because iOS presents a modal only from the topmost one. */}
-          {step === 'confirming' && (
-            <ConfirmDialog
-              title={t('detail.deleteTitle', { name: anchorage.name })}
-              message={t('detail.deleteMessage')}
-              confirmLabel={t('common:action.delete')}
-              onConfirm={handleDelete}
-              onCancel={() => setStep('closed')}
-            />
-          )}
         </ModalSheet>
+      )}
+      {step === 'confirming' && (
+        <ConfirmDialog
+          title={t('detail.deleteTitle', { name: anchorage.name })}
+          message={t('detail.deleteMessage')}
+          confirmLabel={t('common:action.delete')}
+          onConfirm={handleDelete}
+          onCancel={() => setStep('closed')}
+        />
       )}
     </>
   );

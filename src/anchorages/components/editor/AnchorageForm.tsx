@@ -73,8 +73,11 @@ export function AnchorageForm({ draft }: { draft: AnchorageDraft }): ReactElemen
   }
 
   function leaveForm(): void {
-    if (isNew) router.replace({ pathname: '/anchorage/[id]', params: { id: savedId } });
-    else closeScreen();
+    if (isNew && savedId !== null) {
+      router.replace({ pathname: '/anchorage/[id]', params: { id: savedId } });
+    } else {
+      closeScreen();
+    }
   }
 
   return (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocale } from '@/i18n/hooks/useLocale';
 import { useClock } from '@/time/hooks/useClock';
 import type { ReferencePoint } from '@/tides/referencePointSchema';
+import { ChoiceRow } from '@/ui/components/ChoiceRow';
 import { Section } from '@/ui/components/Section';
 import { TextField } from '@/ui/components/TextField';
 
@@ -12,7 +13,6 @@ import { CHART_SOURCES, hasSounderOffset, isSounding, SOUNDING_SOURCES } from '.
 import type { MeasurementFormValues } from '../../forms/measurementForm';
 import { useMeasurementFields } from '../../hooks/useMeasurementFields';
 import { MomentRow } from '../MomentRow';
-import { ChoiceRow } from './ChoiceRow';
 import { DerivedLevelNotice } from './DerivedLevelNotice';
 import { SoundingTimeChoice } from './SoundingTimeChoice';
 

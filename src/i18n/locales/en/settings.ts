@@ -45,6 +45,7 @@ export const settings = {
     openStreetMap: 'Coastline and tidal flats',
     cbs: 'Dutch inland waters',
     ign: 'French rivers',
+    geoNames: 'Town names',
     naturalEarth: 'Surrounding land, public domain',
     software: 'Typeface and software',
     licences: 'Software licences',
@@ -62,7 +63,7 @@ export const settings = {
     location: {
       title: 'Your position',
       detail:
-        'Read only while the app is open and with your permission. It is stored only as an anchorage that you save.',
+        'Read only while the app is open and with your permission, to show you on the chart, find the nearest harbours and reference points, and place an anchorage or your own harbour. It is stored only with one that you save.',
     },
     cloud: {
       title: 'Your cloud account',

@@ -8,7 +8,7 @@ export const alerts: Translation<typeof english> = {
     closing: 'Fermeture',
     locking: 'Sas',
     touch: 'Échouage',
-    refloat: 'Remise à flot',
+    refloat: 'Déséchouage',
     firstDeparture: 'Départ au plus tôt',
     lastDeparture: 'Départ au plus tard',
   },
@@ -27,7 +27,7 @@ export const alerts: Translation<typeof english> = {
       closing: 'Fermeture\u00a0: {{time}}.',
       locking: 'Sas\u00a0: {{time}}.',
       touch: 'Échouage\u00a0: {{time}}.',
-      refloat: 'Remise à flot\u00a0: {{time}}.',
+      refloat: 'Déséchouage\u00a0: {{time}}.',
       firstDeparture: 'Départ au plus tôt\u00a0: {{time}}.',
       lastDeparture: 'Départ au plus tard\u00a0: {{time}}.',
     },
@@ -86,6 +86,6 @@ export const alerts: Translation<typeof english> = {
     locked: 'Abonnement requis pour voir les horaires',
     remove: 'Supprimer l’alerte\u00a0: {{name}}, {{event}}',
     footer:
-      'Les alertes fonctionnent sans réseau et suivent les changements de votre bateau, de vos cotes et des données de marée.',
+      'Les alertes fonctionnent sans réseau et suivent les changements de votre bateau, de vos données et des données de marée.',
   },
 };

@@ -8,7 +8,7 @@ export const boat: Translation<typeof english> = {
   hasBoard: 'Quille relevable ou dérive',
   hasBoardHint: 'Ajouter un second tirant d’eau',
   boardUpDraught: 'Dérive haute',
-  boardUpHint: 'Moins que dérive basse',
+  boardUpHint: 'Moins que le maximal',
   keelRequired: 'Saisissez le tirant d’eau maximal du bateau.',
   boardTooDeep: 'Saisissez moins que le tirant d’eau maximal, {{keel}}.',
   boardRemoved: 'Les mouillages enregistrés dérive haute utiliseront le tirant d’eau maximal.',

@@ -14,7 +14,7 @@ export const onboarding: Translation<typeof english> = {
         'Un bateau flotte sur une eau plus basse que le niveau prévu, la quille près du fond.',
     },
     weather: {
-      title: 'La météo déplace la mer',
+      title: 'La météo change le niveau',
       detail: 'Hautes pressions, vent et houle peuvent laisser bien moins d’eau que prévu.',
     },
     harbours: {

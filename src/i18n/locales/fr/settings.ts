@@ -48,6 +48,7 @@ export const settings: Translation<typeof english> = {
     openStreetMap: 'Trait de côte et estrans',
     cbs: 'Eaux intérieures néerlandaises',
     ign: 'Rivières françaises',
+    geoNames: 'Noms des villes',
     naturalEarth: 'Terres environnantes, domaine public',
     software: 'Police et logiciels',
     licences: 'Licences des logiciels',
@@ -60,12 +61,12 @@ export const settings: Translation<typeof english> = {
     device: {
       title: 'Sur votre appareil',
       detail:
-        'Bateau, favoris, valeurs personnelles et alertes restent ici, et dans la sauvegarde de l’appareil si vous en avez une.',
+        'Bateau, favoris, alertes et vos propres données de port restent ici, et dans la sauvegarde de l’appareil si vous en avez une.',
     },
     location: {
       title: 'Votre position',
       detail:
-        'Lue seulement quand l’app est ouverte et avec votre accord. Elle n’est conservée que dans un mouillage que vous enregistrez.',
+        'Lue seulement quand l’app est ouverte et avec votre accord, pour vous situer sur la carte, trouver les ports et points de référence les plus proches, et placer un mouillage ou votre propre port. Elle n’est conservée qu’avec celui que vous enregistrez.',
     },
     cloud: {
       title: 'Votre compte cloud',

@@ -52,7 +52,7 @@ export const subscription: Translation<typeof english> = {
     },
     anchor: {
       title: 'L’eau sous votre quille',
-      detail: 'Quand vous touchez, quand vous reflottez',
+      detail: 'Quand vous touchez, quand vous déséchouez',
     },
     tides: { title: 'Les marées à toute date', detail: 'Avec coefficients, alertes et widgets' },
     offline: { title: 'Même sans réseau', detail: 'Sans compte, publicité ni traceur' },

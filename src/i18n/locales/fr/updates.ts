@@ -9,10 +9,10 @@ export const updates: Translation<typeof english> = {
   checkNow: 'Vérifier maintenant',
   checking: 'Vérification…',
   footer:
-    'Halftide cherche de nouveaux horaires d’écluse et fiches de port une fois par jour, s’il y a du réseau. Vos propres valeurs sont conservées.',
+    'Halftide cherche de nouveaux horaires d’écluse et fiches de port une fois par jour, s’il y a du réseau. Vos propres données sont conservées.',
   result: {
     updated: 'Données du {{date}} installées',
-    upToDate: 'Vos données sont à jour',
+    upToDate: 'Les données sont à jour',
     failed: 'Mise à jour impossible\u00a0; données du {{date}} conservées',
   },
 };

@@ -12,7 +12,7 @@ export const boat: Translation<typeof english> = {
   keelRequired: 'Vul de grootste diepgang van je boot in.',
   boardTooDeep: 'Vul minder in dan de diepgang van de kiel, {{keel}}.',
   boardRemoved:
-    'Ankerplaatsen die met zwaard op zijn bewaard, gebruiken voortaan de diepgang van de kiel.',
+    'Ankerplaatsen die met zwaard op zijn opgeslagen, gebruiken voortaan de diepgang van de kiel.',
   marginFooter:
     'De marge is het water dat je onder de kiel wilt houden. Neem meer bij deining of hoge luchtdruk.',
   drawing: {

@@ -14,7 +14,7 @@ export const onboarding: Translation<typeof english> = {
         'Een boot drijft op water dat lager staat dan voorspeld, met de kiel vlak boven de bodem.',
     },
     weather: {
-      title: 'Het weer verzet de zee',
+      title: 'Het weer verandert de waterstand',
       detail: 'Door hoge luchtdruk, wind en deining kan er veel minder water staan dan voorspeld.',
     },
     harbours: {
@@ -30,8 +30,8 @@ export const onboarding: Translation<typeof english> = {
   boat: {
     title: 'Hoe diep steek je?',
     subtitle: 'Hiermee berekenen we elk venster.',
-    useUnit: { m: 'In meters', ft: 'In voeten' },
-    askAgain: 'We konden je bewaarde boot niet lezen. Vul hem opnieuw in.',
+    useUnit: { m: 'In meter', ft: 'In voet' },
+    askAgain: 'We konden je opgeslagen boot niet lezen. Vul hem opnieuw in.',
     footer: 'Je kunt dit wijzigen in Instellingen.',
   },
   trial: {

@@ -16,9 +16,9 @@ export const settings: Translation<typeof english> = {
     units: 'Dieptes en hoogtes',
     theme: 'Thema',
     footer:
-      'Nacht is rood op zwart en spaart je nachtzicht. Voeten worden afgerond naar minder water.',
+      'Nacht is rood op zwart en spaart je nachtzicht. Maten in voet worden afgerond naar minder water.',
   },
-  unit: { m: 'Meters', ft: 'Voeten' },
+  unit: { m: 'Meter', ft: 'Voet' },
   theme: { system: 'Auto', light: 'Licht', dark: 'Donker', night: 'Nacht' },
   systemLanguage: 'Zoals het apparaat',
   glance: { title: 'In één oogopslag', alerts: 'Meldingen', widgets: 'Widgets en horloge' },
@@ -48,6 +48,7 @@ export const settings: Translation<typeof english> = {
     openStreetMap: 'Kustlijn en wadplaten',
     cbs: 'Nederlandse binnenwateren',
     ign: 'Franse rivieren',
+    geoNames: 'Plaatsnamen',
     naturalEarth: 'Omringend land, publiek domein',
     software: 'Lettertype en software',
     licences: 'Softwarelicenties',
@@ -60,12 +61,12 @@ export const settings: Translation<typeof english> = {
     device: {
       title: 'Op je apparaat',
       detail:
-        'Je boot, favorieten, eigen waarden en meldingen blijven hier, en in de reservekopie van je apparaat als je die gebruikt.',
+        'Je boot, favorieten, eigen havengegevens en meldingen blijven hier, en in de reservekopie van je apparaat als je die gebruikt.',
     },
     location: {
       title: 'Je positie',
       detail:
-        'Wordt alleen gelezen als de app open is en met jouw toestemming. Ze wordt alleen opgeslagen als ankerplaats die je zelf bewaart.',
+        'Wordt alleen gelezen als de app open is en met jouw toestemming: om je op de kaart te tonen, de dichtstbijzijnde havens en referentiepunten te vinden, en een ankerplaats of eigen haven te plaatsen. Ze blijft alleen bewaard als je die opslaat.',
     },
     cloud: {
       title: 'Je cloudaccount',

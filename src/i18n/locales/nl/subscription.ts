@@ -3,7 +3,7 @@ import type { subscription as english } from '../en/subscription';
 
 export const subscription: Translation<typeof english> = {
   title: 'Abonnement',
-  subscribe: 'Abonneer voor een jaar',
+  subscribe: 'Neem een jaarabonnement',
   restore: 'Aankoop herstellen',
   prompt: {
     title: 'Abonneer je om tijden te zien',
@@ -37,7 +37,7 @@ export const subscription: Translation<typeof english> = {
   screen: {
     headline: 'Elk tij, het hele jaar',
     activeHeadline: 'Klaar om te varen',
-    purchase: 'Abonneer voor {{price}} per jaar',
+    purchase: 'Abonneer je voor {{price}} per jaar',
     loadingPrice: 'Prijs opvragen bij de store',
     renewal:
       'Betaling via je store-account. Wordt elk jaar verlengd, tenzij je minstens 24 uur voor het einde opzegt.',
@@ -71,6 +71,6 @@ export const subscription: Translation<typeof english> = {
     unsupported:
       'Aankopen zijn op dit apparaat nog niet mogelijk. De kaart, hoogtes en telefoonnummers blijven gratis.',
     saveFailed:
-      'Je abonnement kon niet worden bewaard. Maak opslag vrij en kies dan Aankoop herstellen.',
+      'Je abonnement kon niet worden opgeslagen. Maak opslag vrij en kies dan Aankoop herstellen.',
   },
 };

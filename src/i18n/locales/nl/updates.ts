@@ -9,10 +9,10 @@ export const updates: Translation<typeof english> = {
   checkNow: 'Nu controleren',
   checking: 'Controleren…',
   footer:
-    'Halftide zoekt één keer per dag naar nieuwe sluistijden en havengegevens als er bereik is. Je eigen waarden blijven bewaard.',
+    'Halftide zoekt één keer per dag naar nieuwe sluistijden en havengegevens als er bereik is. Je eigen gegevens blijven bewaard.',
   result: {
     updated: 'Bijgewerkt naar de gegevens van {{date}}',
-    upToDate: 'Je gegevens zijn actueel',
+    upToDate: 'De gegevens zijn actueel',
     failed: 'Bijwerken is mislukt; de gegevens van {{date}} blijven in gebruik',
   },
 };

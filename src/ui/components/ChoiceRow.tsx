@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/ui/components/AppText';
-import { OptionRows, type Option } from '@/ui/components/OptionRows';
-import { SegmentedControl } from '@/ui/components/SegmentedControl';
-import { useLayout } from '@/ui/hooks/useLayout';
-import { GUTTER, SPACING } from '@/ui/theme/metrics';
+import { useLayout } from '../hooks/useLayout';
+import { GUTTER, SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
+import { OptionRows, type Option } from './OptionRows';
+import { SegmentedControl } from './SegmentedControl';
 
 interface ChoiceRowProps<Value> {
   readonly label?: string;
