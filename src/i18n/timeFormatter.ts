@@ -83,7 +83,13 @@ export function createTimeFormatter(
   }
 
   function formatDate(date: LocalDate, style: DateStyle): string {
-    return formatDatePattern(date, DATE_PATTERNS[style], language);
+    const pattern = DATE_PATTERNS[style];
+    // French writes "1er juillet"; its ordinal token leaves every other day as a plain number.
+    return formatDatePattern(
+      date,
+      language === 'fr' ? pattern.replace('D M', 'Do M') : pattern,
+      language,
+    );
   }
 
   return {

@@ -24,6 +24,12 @@ test('French uses a decimal comma', () => {
   expect(createFormatter({ language: 'fr' }).formatExactLength(1.45, 'up')).toBe('1,45\u00a0m');
 });
 
+test('French writes the first of a month as an ordinal', () => {
+  expect(createFormatter({ language: 'fr' }).formatDate('2027-07-01', 'long')).toBe(
+    'jeudi 1er juillet',
+  );
+});
+
 test('a position never reads 60 minutes', () => {
   expect(createFormatter().formatPosition({ lat: 48.9999999, lon: -2.5 })).toMatch(
     /^49°\s0\.000′\sN/,
