@@ -1,5 +1,5 @@
 import { projectPosition, type WorldPoint } from '@/coastline/mercator';
-import type { Harbour } from '@/harbours/harbour';
+import { mayHaveTimes, type Harbour } from '@/harbours/harbour';
 
 import { MIN_PIN_RADIUS_PT, type Cluster, type ClusterSpacing } from './clusters';
 
@@ -45,10 +45,6 @@ export function hasStateRing(members: readonly HarbourItem[]): boolean {
 export function findSoleTimedHarbour(members: readonly HarbourItem[]): Harbour | null {
   const timedMembers = members.filter(({ harbour }) => mayHaveTimes(harbour));
   return timedMembers.length === 1 ? timedMembers[0].harbour : null;
-}
-
-export function mayHaveTimes({ noTimesReason, calendar, ownFigures }: Harbour): boolean {
-  return noTimesReason === null || calendar !== null || ownFigures.scheduleEntries !== undefined;
 }
 
 export function getClusterName({ members }: Cluster<HarbourItem>): string {

@@ -1,11 +1,10 @@
 import { describeState } from '@/harbours/accessText';
 import type { AccessState } from '@/harbours/accessWindow';
-import type { Harbour } from '@/harbours/harbour';
+import { mayHaveTimes, type Harbour } from '@/harbours/harbour';
 import type { Locale } from '@/i18n/locale';
 import { estimateTextWidth } from '@/ui/drawings/labelLayout';
 
 import type { DayStates, Phase } from './dayStates';
-import { mayHaveTimes } from './harbourClusters';
 import { DETAIL_FONT_SIZE } from './pinLabels';
 
 /** The second line of a pin's label: "until 09:51". */

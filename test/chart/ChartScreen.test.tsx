@@ -160,6 +160,14 @@ describe('the viewport', () => {
     expect(getButton(/^Stavenisse/)).toBeVisible();
   });
 
+  test('removes the dot of a fix that is over five minutes old', async () => {
+    const app = await renderChart({ controls: { Location: 'Oosterschelde' } });
+    await pressButton('Show my position');
+    const dot = screen.getByLabelText('Your last position');
+    await app.setTime('2027-06-04T09:12:00+02:00');
+    expect(dot).not.toBeOnTheScreen();
+  });
+
   test('says why it cannot move when location is denied', async () => {
     await renderChart({ controls: { Location: 'denied' } });
     await pressButton('Show my position');

@@ -10,6 +10,7 @@ import type { Position } from '@/geo/position';
 import { useHarbour, useHarbours } from '@/harbours/hooks/useHarbours';
 import { ExpiryNotice } from '@/subscription/components/ExpiryNotice';
 import { AllowanceNotice } from '@/tides/components/AllowanceNotice';
+import { useClock } from '@/time/hooks/useClock';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { useLayout } from '@/ui/hooks/useLayout';
 import { SIDE_PANEL_WIDTH, SPACING, TOUCH_TARGET } from '@/ui/theme/metrics';
@@ -23,7 +24,7 @@ import { useWindowSize } from '../hooks/useWindowSize';
 import { ChartContent } from './ChartContent';
 import { ChartControls } from './ChartControls';
 import { HarbourSummarySheet } from './HarbourSummarySheet';
-import { OwnPositionDot } from './OwnPositionDot';
+import { OwnPositionDot, type PositionFix } from './OwnPositionDot';
 import { TimeCard } from './TimeCard';
 import { TopBar } from './TopBar';
 
@@ -43,6 +44,7 @@ const POSITION_DIGIT_COUNT = 5;
 
 /** The chart with everything that floats over it. It fills the window. */
 export function HarbourChart({ selectedId, isPanelOpen = false }: HarbourChartProps): ReactElement {
+  const clock = useClock();
   const size = useWindowSize();
   const { isWide } = useLayout();
   const safeArea = useSafeAreaInsets();
@@ -50,7 +52,7 @@ export function HarbourChart({ selectedId, isPanelOpen = false }: HarbourChartPr
   const selectedHarbour = useHarbour(selectedId);
   const day = useChartDay();
   const dayStates = useDayStates(useHarbours(), day.period);
-  const [ownPosition, setOwnPosition] = useState<Position | null>(null);
+  const [ownFix, setOwnFix] = useState<PositionFix | null>(null);
   const [headerHeight, setHeaderHeight] = useState(TOUCH_TARGET);
   const [cardHeight, setCardHeight] = useState(INITIAL_HEIGHTS[isWide ? 'wideCard' : 'phoneCard']);
   const [sheetHeight, setSheetHeight] = useState(INITIAL_HEIGHTS.sheet);
@@ -71,7 +73,7 @@ export function HarbourChart({ selectedId, isPanelOpen = false }: HarbourChartPr
   const centre = getInsetCentre(size, insets);
 
   function showOwnPosition(position: Position): void {
-    setOwnPosition(position);
+    setOwnFix({ position, timeMs: clock.getTimeMs() });
     const zoom = Math.max(controller.viewport.zoom, LOCATE_ZOOM);
     controller.moveTo(alignViewport(projectPosition(position), centre, zoom, size));
   }
@@ -95,7 +97,7 @@ export function HarbourChart({ selectedId, isPanelOpen = false }: HarbourChartPr
           selectedHarbour={selectedHarbour}
           onBackgroundPress={() => isSheetOpen && clearHarbourSelection()}
         />
-        {ownPosition && <OwnPositionDot position={ownPosition} />}
+        {ownFix && <OwnPositionDot fix={ownFix} />}
       </InteractiveCoastlineView>
       <View
         onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
