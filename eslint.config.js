@@ -67,6 +67,11 @@ const SYSTEM_TIME = {
   message: 'Take the time as an argument or from the Clock service.',
 };
 
+const UNKEYED_CLIP = {
+  selector: "JSXOpeningElement[name.name='ClipPath']:not(:has(JSXAttribute[name.name='key']))",
+  message: 'Use ClipShape: on Android, a ClipPath keeps its first shape.',
+};
+
 /** Everyday words that have a technical term. */
 const DENIED_NAMES = [
   'wanted',
@@ -107,7 +112,13 @@ module.exports = defineConfig([
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-globals': ['error', 'fetch', '__DEV__'],
-      'no-restricted-syntax': ['error', ...HERMES_GAPS, IMPORT_SIDE_EFFECT, SYSTEM_TIME],
+      'no-restricted-syntax': [
+        'error',
+        ...HERMES_GAPS,
+        IMPORT_SIDE_EFFECT,
+        SYSTEM_TIME,
+        UNKEYED_CLIP,
+      ],
       ...restrictImports('device', 'moment', 'glass'),
     },
   },

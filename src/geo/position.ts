@@ -6,7 +6,7 @@ export interface Position {
   readonly lon: number;
 }
 
-export const METRES_PER_NAUTICAL_MILE = 1852;
+const METRES_PER_NAUTICAL_MILE = 1852;
 
 /** Great-circle distance. */
 export function computeDistanceNm(from: Position, to: Position): number {

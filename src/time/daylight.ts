@@ -17,7 +17,3 @@ export function findDaylightIntervals(position: Position, period: Interval): Int
   }
   return intervals.filter((interval) => hasOverlap(interval, period));
 }
-
-export function isDaylight(position: Position, timeMs: number): boolean {
-  return findDaylightIntervals(position, { startMs: timeMs, endMs: timeMs + 1 }).length > 0;
-}

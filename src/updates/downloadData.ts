@@ -4,7 +4,7 @@ import { MS_PER_SECOND } from '@/time/durations';
 import { parseDataBundle, type DataBundle } from './dataBundle';
 import { manifestSchema, type Manifest } from './manifest';
 
-export const REQUEST_TIMEOUT_MS = 15 * MS_PER_SECOND;
+const REQUEST_TIMEOUT_MS = 15 * MS_PER_SECOND;
 const MAX_MANIFEST_BYTE_COUNT = 16 * 1024;
 export const MAX_FILE_BYTE_COUNT = 8 * 1024 * 1024;
 
