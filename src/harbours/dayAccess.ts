@@ -7,6 +7,7 @@ import { findDayOpenings, type DayOpenings, type DayTriple } from './dayOpenings
 import type { Harbour } from './harbour';
 import type { LocalDay } from './localDay';
 import { getTideModel, type TideConditions } from './rules/applyRules';
+import { getOutboundDelayMs } from './rules/lockings';
 
 const MARGINAL_CLEARANCE_M = 0.1;
 
@@ -65,8 +66,15 @@ function limitToDepth(
   if (requiredHeightM === null) return [opening];
   const { allowance } = conditions;
   const model = getTideModel(conditions, harbour.referencePointId);
-  return findThresholdWindows(model, opening, requiredHeightM, allowance)
-    .filter(({ endMs }) => !opening.isLocking || endMs === opening.endMs)
+  // A locking needs its depth until an outbound boat has been let out.
+  const delayMs = opening.isLocking ? getOutboundDelayMs(harbour.rules) : 0;
+  const period = { startMs: opening.startMs, endMs: opening.endMs + delayMs };
+  return findThresholdWindows(model, period, requiredHeightM, allowance)
+    .filter(
+      ({ startMs, endMs }) =>
+        !opening.isLocking || (startMs < opening.endMs && endMs === period.endMs),
+    )
+    .map(({ startMs, endMs }) => ({ startMs, endMs: endMs - delayMs }))
     .map((interval) => {
       const { maxHeightM } = findReducedHeightRange(model, interval, allowance);
       const isShorter = interval.startMs > opening.startMs || interval.endMs < opening.endMs;

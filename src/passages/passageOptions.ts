@@ -2,6 +2,7 @@ import type { AccessCalculator } from '@/harbours/accessCalculator';
 import type { AccessWindow } from '@/harbours/accessWindow';
 import { findDepartureIntervals } from '@/harbours/departureIntervals';
 import type { Harbour } from '@/harbours/harbour';
+import { getOutboundDelayMs } from '@/harbours/rules/lockings';
 import { findDaylightIntervals } from '@/time/daylight';
 import {
   containsTime,
@@ -16,6 +17,7 @@ import {
 export interface Passage {
   readonly from: Harbour;
   readonly to: Harbour;
+  /** From the listed time of departure, so it includes any wait for an outbound locking. */
   readonly durationMs: number;
 }
 
@@ -32,6 +34,10 @@ export interface PassageOption {
   readonly arrivalLight: Light;
   /** The first part of `departure` for which both ends are in daylight. */
   readonly daylightDeparture: Interval | null;
+}
+
+export function createPassage(from: Harbour, to: Harbour, underwayMs: number): Passage {
+  return { from, to, durationMs: getOutboundDelayMs(from.rules) + underwayMs };
 }
 
 /** Returns the options whose departure overlaps `period`, in time order and clipped to it. */

@@ -4,7 +4,7 @@ import { createAccessCalculator } from '@/harbours/accessCalculator';
 import { needsBooking } from '@/harbours/harbour';
 import { createLocale } from '@/i18n/locale';
 import { assessOption, forecastPassage } from '@/passages/passageForecast';
-import { findPassageOptions } from '@/passages/passageOptions';
+import { createPassage, findPassageOptions } from '@/passages/passageOptions';
 import { describeArrival, describeDeparture, getPassageLocale } from '@/passages/passageText';
 import { changeHarbours, computeDurationMs, EMPTY_PLAN, selectEnd } from '@/passages/plan';
 import { createTideCatalogue } from '@/tides/catalogue';
@@ -32,7 +32,7 @@ function planPassage(
   { distanceNm = 24, draughtM = 1.5, nowMs = LONG_AGO_MS } = {},
 ) {
   const [from, to] = [fromId, toId].map((id) => harbours.find((harbour) => harbour.id === id));
-  const passage = { from, to, durationMs: computeDurationMs(distanceNm, 5) };
+  const passage = createPassage(from, to, computeDurationMs(distanceNm, 5));
   const calculator = createCalculator(draughtM);
   return { passage, calculator, ...forecastPassage(calculator, passage, date, nowMs) };
 }
@@ -146,6 +146,12 @@ test('the time to spare after a locking counts from the arrival that is shown', 
   expect(assessOption(plan.calculator, plan.passage, option).spareMs).toBe(
     option.arrivalWindow.endMs - option.arrival.endMs,
   );
+});
+
+test('the arrival includes the wait for an outbound locking', () => {
+  const plan = planPassage('honfleur', 'hansweert-sluis', '2027-06-05', { distanceNm: 10 });
+
+  expect(describeOption(plan, plan.dayOptions[0])).toEqual(['about 01:00', 'about 03:30']);
 });
 
 test('a locking at midnight names its day', () => {

@@ -1,6 +1,8 @@
 import { floorToMinute, MS_PER_MINUTE } from '@/time/durations';
 import type { Interval } from '@/time/intervals';
 
+import type { Rule } from './ruleSchema';
+
 /** A locking is offered for this long before its time, and never after it. */
 export const LOCKING_LEAD_MS = 10 * MS_PER_MINUTE;
 
@@ -16,4 +18,10 @@ export function listLockingLeads(lockingMinutes: readonly Interval[]): Interval[
     startMs: Math.max(lockingMs - LOCKING_LEAD_MS, lockingMinutes[index - 1]?.startMs ?? -Infinity),
     endMs: lockingMs,
   }));
+}
+
+/** The time from a listed locking until an outbound boat is let out. 0 with no lockings. */
+export function getOutboundDelayMs(rules: readonly Rule[]): number {
+  const delaysMin = rules.map((rule) => ('outboundDelayMin' in rule ? rule.outboundDelayMin : 0));
+  return (delaysMin.find(Boolean) ?? 0) * MS_PER_MINUTE;
 }

@@ -29,6 +29,9 @@ const gateHeightsShape = { openLevel: levelSchema, closeLevel: levelSchema };
 /** The port whose high water the rule uses, when it is not the harbour's reference point. */
 const highWaterPointShape = { highWaterPointId: z.string().min(1).optional() };
 
+/** How long after a listed locking an outbound boat is let out. */
+const outboundDelayShape = { outboundDelayMin: z.int().min(1).max(60).optional() };
+
 const highWaterOffsetsSchema = z
   .strictObject({
     kind: z.literal('highWaterOffsets'),
@@ -62,11 +65,13 @@ const highWaterLockingsSchema = z.strictObject({
   kind: z.literal('highWaterLockings'),
   /** Negative before high water. */
   offsetsMin: z.array(offsetMinSchema).min(1),
+  ...outboundDelayShape,
   ...highWaterPointShape,
 });
 
 const clockLockingsSchema = z.strictObject({
   kind: z.literal('clockLockings'),
+  ...outboundDelayShape,
   schedules: z
     .array(z.strictObject({ ...dateSelectorShape, times: z.array(wallTimeSchema).min(1) }))
     .min(1),

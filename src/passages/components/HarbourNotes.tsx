@@ -4,7 +4,7 @@ import type { Harbour } from '@/harbours/harbour';
 import { useLocale } from '@/i18n/hooks/useLocale';
 import { Notice } from '@/ui/components/Notice';
 
-/** The safety notes of the harbour pages. Some qualify the times, such as an outbound locking. */
+/** The safety notes of the harbour pages. */
 export function HarbourNotes({ harbours }: { harbours: readonly Harbour[] }): ReactElement {
   const { language } = useLocale();
   return (

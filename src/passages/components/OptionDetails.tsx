@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getOutboundDelayMs } from '@/harbours/rules/lockings';
 import { useFormatter } from '@/i18n/hooks/useLocale';
 import { ListRow } from '@/ui/components/ListRow';
 import { Section } from '@/ui/components/Section';
@@ -32,8 +33,16 @@ export function OptionDetails({
   const { arrivalLight, arrivalWindow, daylightDeparture, departureLight } = option;
   const { fallbackWindow, spareMs } = risks;
   const isPartlyDark = departureLight === 'mixed' || arrivalLight === 'mixed';
+  const outboundDelayMs = getOutboundDelayMs(from.rules);
   return (
     <Section>
+      {outboundDelayMs > 0 && (
+        <ListRow
+          title={t('details.outbound')}
+          subtitle={t('details.outboundDetail')}
+          value={t('later', { duration: formatDuration(outboundDelayMs) })}
+        />
+      )}
       {spareMs !== null && (
         <ListRow
           title={t('details.spare')}

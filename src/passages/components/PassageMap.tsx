@@ -26,7 +26,7 @@ interface PassageMapProps {
 }
 
 /** Room for the names and the attribution. */
-const PADDING = { top: 34, side: 48, bottom: 50 };
+const PADDING = { top: 34, side: 48, bottom: 58 };
 const MAX_ZOOM = 10;
 const LABEL_SIZE = TEXT_VARIANTS.body.fontSize;
 

@@ -73,8 +73,8 @@ export function PassageResults({
       {inputs}
       <Notice tone="neutral" icon="swap-horizontal" message={t('streams')} />
       {selection && <OptionDetails {...selection} />}
-      {option && <HarbourNotes harbours={[passage.from, passage.to]} />}
       {option && renderAlert(passage, option.departure)}
+      {option && <HarbourNotes harbours={[passage.from, passage.to]} />}
       <AllowanceNotice
         period={{
           startMs: day.startMs,

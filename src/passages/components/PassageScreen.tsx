@@ -13,7 +13,7 @@ import { DatePickerSheet } from '@/ui/components/calendar/DatePickerSheet';
 
 import { usePlan } from '../hooks/usePlan';
 import { hasDeparture } from '../passageForecast';
-import type { PassageOption } from '../passageOptions';
+import { createPassage, type PassageOption } from '../passageOptions';
 import { changeHarbours, computeDurationMs } from '../plan';
 import { PassageFrame } from './PassageFrame';
 import { PassageHeading } from './PassageHeading';
@@ -42,7 +42,7 @@ export function PassageScreen({ fromId, toId, renderAlert }: PassageScreenProps)
   const date = plan.date !== null && plan.date > today ? plan.date : today;
   const passage =
     from && to && plan.distanceNm !== null
-      ? { from, to, durationMs: computeDurationMs(plan.distanceNm, plan.speedKn) }
+      ? createPassage(from, to, computeDurationMs(plan.distanceNm, plan.speedKn))
       : null;
 
   function chooseOption({ departure }: PassageOption): void {

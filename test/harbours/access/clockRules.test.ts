@@ -1,4 +1,11 @@
-import { createRuleHarbour, findWindows, formatLocal, formatWindows } from './fixtures';
+import {
+  createHarbour,
+  createLevel,
+  createRuleHarbour,
+  findWindows,
+  formatLocal,
+  formatWindows,
+} from './fixtures';
 
 describe('service hours', () => {
   const harbour = createRuleHarbour({
@@ -73,4 +80,15 @@ test('a closure removes its dates, both included', () => {
   const harbour = createRuleHarbour({ kind: 'continuousService' }, closure);
   const [before, after] = findWindows(harbour, '2027-06-04', 4);
   expect([before.endMs, after.startMs].map(formatLocal)).toEqual(['06-05 00:00', '06-07 00:00']);
+});
+
+test('a locking needs its depth until the outbound boat is let out', () => {
+  // The ebb at Saint-Malo falls through 7.5 m soon after 10:00.
+  const rule = { kind: 'clockLockings', schedules: [{ times: ['10:00'] }] };
+  const windowCounts = [rule, { ...rule, outboundDelayMin: 30 }].map(
+    (lockings) =>
+      findWindows(createHarbour({ sillLevel: createLevel(5.5), rules: [lockings] }), '2027-06-04')
+        .length,
+  );
+  expect(windowCounts).toEqual([1, 0]);
 });

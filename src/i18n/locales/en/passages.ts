@@ -46,6 +46,8 @@ export const passages = {
     marginal: 'Marginal',
   },
   details: {
+    outbound: 'Outbound locking',
+    outboundDetail: 'Included in the arrival',
     spare: 'Time to spare',
     spareDetail: 'If you leave at the earliest',
     missed: 'If you arrive too late',

@@ -50,6 +50,8 @@ export const passages: Translation<typeof english> = {
     marginal: 'Très juste',
   },
   details: {
+    outbound: 'Sas de sortie',
+    outboundDetail: 'Compté dans l’arrivée',
     spare: 'Temps en réserve',
     spareDetail: 'En partant au plus tôt',
     missed: 'Si vous arrivez trop tard',

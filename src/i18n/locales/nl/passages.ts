@@ -50,6 +50,8 @@ export const passages: Translation<typeof english> = {
     marginal: 'Krap',
   },
   details: {
+    outbound: 'Uitgaande schutting',
+    outboundDetail: 'Meegerekend in de aankomst',
     spare: 'Speling',
     spareDetail: 'Bij het vroegste vertrek',
     missed: 'Als je te laat aankomt',
