@@ -1,4 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { FIXTURE_FILES } from '../harbours/screens/fixtureHarbours';
 import { flushUpdates, renderApp } from '../support/renderApp';
@@ -71,4 +72,12 @@ test('a failed save is reported and keeps the text', async () => {
   await saveOffset('2');
   expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
   expect(getField()).toHaveDisplayValue('2');
+});
+
+test('leaving the page with an unsaved offset asks first', async () => {
+  await openHarbour();
+  fireEvent.changeText(getField(), '2');
+  act(() => router.replace('/'));
+  await flushUpdates();
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { allowBlankField, createWallTimeFieldSchema } from '@/i18n/fieldSchemas';
 import type { Locale } from '@/i18n/locale';
 import { MINUTES_PER_DAY } from '@/time/durations';
+import { countDaysBetween } from '@/time/localDate';
 
 import type { ScheduleEntry } from '../calendarSchema';
 import { createScheduleEntry, exceedsOvernightLimit, findOverlaps } from '../scheduleEntries';
@@ -35,6 +36,6 @@ export function readEntries(
     addError(['entries', later.index, 'open'], t('times.overlap'));
   }
   return rows
-    .sort((a, b) => a.date.localeCompare(b.date) || a.openMin - b.openMin)
+    .sort((a, b) => countDaysBetween(b.date, a.date) || a.openMin - b.openMin)
     .map(({ date, openMin, closeMin }) => ({ date, openMin, closeMin }));
 }

@@ -9,6 +9,7 @@ import { z } from 'zod';
 import { createLengthFieldSchema, describeLengthRange } from '@/i18n/fieldSchemas';
 import { useLocale } from '@/i18n/hooks/useLocale';
 import { Button } from '@/ui/components/Button';
+import { DiscardGuard } from '@/ui/components/DiscardGuard';
 import { ListRow } from '@/ui/components/ListRow';
 import { Section } from '@/ui/components/Section';
 import { SegmentedControl } from '@/ui/components/SegmentedControl';
@@ -55,14 +56,19 @@ function BerthForm({ harbour }: { readonly harbour: Harbour }): ReactElement {
     ),
   });
   const { field } = useController({ control, name: 'offset' });
+  const isDirty = field.value !== savedText;
 
   async function saveOffset(offsetM: number): Promise<void> {
-    if (await reportSave(store.saveBerthOffset(id, offsetM))) Keyboard.dismiss();
+    if (!(await reportSave(store.saveBerthOffset(id, offsetM)))) return;
+    Keyboard.dismiss();
+    // Other text for the saved value, such as "0" or "1,20", does not remount the form.
+    if (offsetM === berthOffsetM) field.onChange(savedText);
   }
 
   return (
     <Section title={t('berth.title')} footer={t('berth.footer')}>
       <View style={styles.form}>
+        <DiscardGuard isDirty={isDirty} />
         <View style={styles.inset}>
           {/* The decimal keypad of iOS has no minus. The text holds the sign, so both always agree. */}
           <SegmentedControl
@@ -97,7 +103,7 @@ function BerthForm({ harbour }: { readonly harbour: Harbour }): ReactElement {
           <Button
             label={t('berth.save')}
             isCompact
-            isDisabled={field.value === savedText}
+            isDisabled={!isDirty}
             style={styles.action}
             onPress={() => void handleSubmit(({ offset }) => saveOffset(offset))()}
           />

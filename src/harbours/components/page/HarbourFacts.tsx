@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/i18n/hooks/useLocale';
 import { useTideCatalogue } from '@/tides/hooks/useTideCatalogue';
 import type { LocalDate } from '@/time/localDate';
 import { AppText } from '@/ui/components/AppText';
-import { ListRow } from '@/ui/components/ListRow';
 import { Section } from '@/ui/components/Section';
-import { SPACING } from '@/ui/theme/metrics';
+import { GUTTER, SPACING } from '@/ui/theme/metrics';
 
 import type { BoatClearance } from '../../accessWindow';
 import type { Harbour } from '../../harbour';
@@ -41,7 +40,11 @@ export function HarbourFacts({ harbour, boat, date, showsTimes }: HarbourFactsPr
       {ruleTexts.length > 0 && (
         <Section title={t('rules.title')}>
           {ruleTexts.map((text) => (
-            <ListRow key={text} title={text} />
+            <View key={text} style={styles.rule}>
+              {text.split('\n').map((line) => (
+                <AppText key={line}>{line}</AppText>
+              ))}
+            </View>
           ))}
         </Section>
       )}
@@ -58,4 +61,7 @@ export function HarbourFacts({ harbour, boat, date, showsTimes }: HarbourFactsPr
   );
 }
 
-const styles = StyleSheet.create({ caution: { paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({
+  rule: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingVertical: 14 },
+  caution: { paddingHorizontal: SPACING.xs },
+});
