@@ -1,11 +1,12 @@
 import { describeWindow } from '@/harbours/accessText';
 import type { Harbour } from '@/harbours/harbour';
+import { describeNotice } from '@/harbours/ruleText';
 import type { Locale } from '@/i18n/locale';
 import { getReductionM } from '@/tides/allowance';
 import { MINUTES_PER_HOUR } from '@/time/durations';
 import { getLocalDate } from '@/time/zones';
 
-import type { Alert, EventKind } from './alert';
+import type { Alert, AlertSubject, EventKind } from './alert';
 import type { AlertEvent, EventContext, EventSource } from './eventSource';
 
 export interface AlertText {
@@ -62,7 +63,8 @@ export function describeEvent(
     t(`notification.body.${event.kind}`, { time }),
     describeIntervalEnd(event, source.timeZone, deliveryMs, locale),
     harbour && describeNextWindow(harbour, event, deliveryMs, context),
-    harbour?.noticeHours && locale.i18n.getFixedT(null, 'access')('rule.onRequest'),
+    harbour && describeNotice(locale, harbour),
+    ...describePassageNotices(subject, context),
     reductionM > 0 && t('notification.allowance', { reduction }),
   ];
   return {
@@ -88,6 +90,20 @@ export function describeLockedAlert(alert: Alert, locale: Locale): AlertText {
     title: t('notification.lockedTitle', { name: alert.subjectName }),
     body: t('notification.lockedBody'),
   };
+}
+
+/** Names each harbour of a passage that opens only on request. */
+function describePassageNotices(
+  subject: AlertSubject,
+  { locale, harboursById }: TextContext,
+): string[] {
+  if (subject.kind !== 'passage') return [];
+  const t = locale.i18n.getFixedT(null, 'alerts');
+  return [subject.fromHarbourId, subject.toHarbourId].flatMap((id) => {
+    const harbour = harboursById.get(id);
+    const notice = harbour && describeNotice(locale, harbour);
+    return notice ? t('notification.harbourNotice', { name: harbour.shortName, notice }) : [];
+  });
 }
 
 /** After an event that starts an interval, says when that interval ends. */

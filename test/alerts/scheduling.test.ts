@@ -120,3 +120,25 @@ test('an alert is removed once its event has passed', async () => {
 
   expect(alertStore.alerts.getValue()).toEqual([]);
 });
+
+describe('a harbour that opens on request', () => {
+  function launchWithNotice(noticeHours) {
+    const addNotice = (record) => (record.id === 'dahouet' ? { ...record, noticeHours } : record);
+    return launchApp({ files: { 'harbours.json': (records) => records.map(addNotice) } });
+  }
+
+  test.each([
+    [0, 'Opens on request.'],
+    [1, 'Ask at least 1\u00a0h ahead.'],
+  ])('with %d h of notice says so in its alert', async (noticeHours, expected) => {
+    const app = await launchWithNotice(noticeHours);
+    await app.setAlert(EVENING_WINDOW, 'opening');
+    expect(app.notifier.listPending()[0].body).toContain(expected);
+  });
+
+  test('is named in the alert of a passage', async () => {
+    const app = await launchWithNotice(0);
+    await app.setAlert(PASSAGE, 'firstDeparture');
+    expect(app.notifier.listPending()[0].body).toContain('Dahouët: Opens on request.');
+  });
+});

@@ -30,6 +30,7 @@ export const alerts = {
     },
     nextWindow: 'Next window {{window}}.',
     allowance: 'Allows for {{reduction}} less water.',
+    harbourNotice: '{{name}}: {{notice}}',
     lostTitle: '{{name}}: times have changed',
     lostBody: 'Your alert no longer applies ({{event}}, {{time}}). Check the new times.',
     lockedTitle: 'Your alert for {{name}}',

@@ -33,6 +33,7 @@ export const alerts: Translation<typeof english> = {
     },
     nextWindow: 'Prochain créneau\u00a0: {{window}}.',
     allowance: 'Tient compte de {{reduction}} d’eau en moins.',
+    harbourNotice: '{{name}}\u00a0: {{notice}}',
     lostTitle: '{{name}}\u00a0: les horaires ont changé',
     lostBody:
       'Votre alerte ne s’applique plus ({{event}}, {{time}}). Vérifiez les nouveaux horaires.',

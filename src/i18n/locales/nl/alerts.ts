@@ -33,6 +33,7 @@ export const alerts: Translation<typeof english> = {
     },
     nextWindow: 'Volgend venster {{window}}.',
     allowance: 'Gerekend met {{reduction}} minder water.',
+    harbourNotice: '{{name}}: {{notice}}',
     lostTitle: '{{name}}: de tijden zijn gewijzigd',
     lostBody: 'Je melding geldt niet meer ({{event}}, {{time}}). Bekijk de nieuwe tijden.',
     lockedTitle: 'Je melding voor {{name}}',
