@@ -25,7 +25,7 @@ export function readCsvTable<Shape extends z.ZodRawShape>(
   const { rows, headerIndex, header } = table;
   const records = rows.flatMap((cells, rowIndex) => {
     const isEmpty = cells.every((cell) => cell === '');
-    if (rowIndex <= headerIndex || isEmpty || normaliseHeader(cells).join() === header.join()) {
+    if (rowIndex <= headerIndex || isEmpty || normalizeHeader(cells).join() === header.join()) {
       return [];
     }
     const location = `${filePath}, row ${rowIndex + 1}`;
@@ -50,13 +50,13 @@ function findTable(
   for (const delimiter of DELIMITERS) {
     const rows = Papa.parse<string[]>(text, { delimiter, transform: (cell) => cell.trim() }).data;
     const headerIndex = rows.findIndex((cells) =>
-      columns.every((column) => normaliseHeader(cells).includes(column)),
+      columns.every((column) => normalizeHeader(cells).includes(column)),
     );
-    if (headerIndex >= 0) return { rows, headerIndex, header: normaliseHeader(rows[headerIndex]) };
+    if (headerIndex >= 0) return { rows, headerIndex, header: normalizeHeader(rows[headerIndex]) };
   }
   return null;
 }
 
-function normaliseHeader(cells: readonly string[]): string[] {
+function normalizeHeader(cells: readonly string[]): string[] {
   return cells.map((cell) => cell.toLowerCase().replace(/[\s-]+/g, '_'));
 }
