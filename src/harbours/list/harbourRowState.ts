@@ -52,6 +52,7 @@ function describeNextChange(
       : t('contactOffice');
   }
   if (state.status === 'closed') {
+    if (state.reason === 'draught') return describeReason(locale, harbour, state);
     const window = state.nextWindow;
     if (!window || window.isLocking || !Number.isFinite(window.endMs)) return null;
     return describeState(locale, harbour, { status: 'open', window }, window.startMs, 'label');

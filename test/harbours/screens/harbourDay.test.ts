@@ -190,3 +190,16 @@ test('a locking gives the depth at its own minute', () => {
   const { depthM } = computeCrossSectionState(context, window.endMs);
   expect(subtitle).toContain(context.locale.formatter.formatLength(depthM, 'down'));
 });
+
+test('a list row gives the draught limit that closes a harbour', () => {
+  const { locale, calculator, harbour } = createHarbourContext('st-peter-port-victoria-marina', {
+    draughtM: 2.2,
+  });
+  const { nextText } = buildHarbourRowState(
+    locale,
+    calculator,
+    harbour,
+    parseTime('2027-06-04T09:05'),
+  );
+  expect(replaceNoBreakSpaces(nextText)).toBe('Your draught is over the limit of 1.8 m');
+});
