@@ -11,7 +11,6 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   web: { output: 'single' },
   experiments: { reactCompiler: true },
-  extra: { dataHostPort: process.env.HALFTIDE_DEV_DATA_PORT },
 };
 
 export default config;

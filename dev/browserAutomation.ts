@@ -1,11 +1,9 @@
-import { Dimensions } from 'react-native';
-
 import type { DevServices } from './createDevServices';
 import { applyScenario, type Scenario } from './scenario';
 
 declare global {
   /** Set by the browser driver before the page loads. */
-  var halftideScenario: (Scenario & { readonly fontScale?: number }) | undefined;
+  var halftideScenario: Scenario | undefined;
   /** Lets the browser driver move the clock and set failure modes. */
   var halftideServices: DevServices | undefined;
 }
@@ -18,7 +16,5 @@ export async function prepareAutomation(services: DevServices): Promise<void> {
   const scenario = globalThis.halftideScenario;
   if (scenario === undefined) return;
   globalThis.halftideServices = services;
-  // Browsers report no text size. The driver enlarges the text itself; layouts read this value.
-  Object.assign(Dimensions.get('window'), { fontScale: scenario.fontScale ?? 1 });
   await applyScenario(services, scenario);
 }

@@ -11,15 +11,16 @@ import { Root } from '@/Root';
 
 import { isAutomated, prepareAutomation } from './browserAutomation';
 import { createDevServices } from './createDevServices';
+import { getDataHostPort } from './dataHostPort';
 import { DevPanel } from './DevPanel';
 
 // The data host runs on the machine that serves this bundle.
-const hostName = Constants.expoConfig?.hostUri?.split(':')[0] ?? globalThis.location.hostname;
+const [hostName, port] = (Constants.expoConfig?.hostUri ?? globalThis.location.host).split(':');
 
 const services = createDevServices({
   ...createLocalServices(),
   clock: createDeviceClock(),
-  dataHost: createHttpDataHost(`http://${hostName}:${Constants.expoConfig?.extra?.dataHostPort}`),
+  dataHost: createHttpDataHost(`http://${hostName}:${getDataHostPort(Number(port))}`),
 });
 const preparation = prepareAutomation(services);
 

@@ -1,4 +1,3 @@
-import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -6,12 +5,12 @@ import { writeHostDirectory } from '../scripts/data/dataRelease';
 import { BUILD_DIRECTORY } from '../scripts/projectPaths';
 import { spawnExpo } from '../scripts/spawnExpo';
 import { startDataServer } from '../server/startDataServer';
+import { getDataHostPort } from './dataHostPort';
 import { createSampleUpdate } from './sampleUpdate';
 
 const { values } = parseArgs({
   options: {
     port: { type: 'string', default: process.env.PORT ?? '8081' },
-    'data-port': { type: 'string', default: '8090' },
     'dev-client': { type: 'boolean', default: false },
   },
 });
@@ -19,16 +18,14 @@ const { values } = parseArgs({
 async function startDev(): Promise<void> {
   const hostDirectory = path.join(BUILD_DIRECTORY, 'dev-host');
   writeHostDirectory(createSampleUpdate(Date.now()), hostDirectory);
-  const dataServer = await startDataServer(hostDirectory, Number(values['data-port']));
-  const { port: dataPort } = dataServer.address() as AddressInfo;
+  const dataPort = getDataHostPort(Number(values.port));
+  await startDataServer(hostDirectory, dataPort);
 
   console.log(`Browser preview: http://localhost:${values.port}`);
   console.log(`Data host:       http://localhost:${dataPort}/data/version.json`);
 
   const client = values['dev-client'] ? '--dev-client' : '--go';
-  const expo = spawnExpo(['start', 'dev', client, '--port', values.port], {
-    HALFTIDE_DEV_DATA_PORT: String(dataPort),
-  });
+  const expo = spawnExpo(['start', 'dev', client, '--port', values.port]);
   expo.on('exit', (exitCode) => process.exit(exitCode ?? 0));
   process.on('SIGTERM', () => expo.kill());
 }

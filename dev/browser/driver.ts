@@ -2,8 +2,6 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { chromium, type Browser, type Page } from 'playwright-core';
 
-import { TEXT_VARIANTS } from '@/ui/theme/typography';
-
 import type { Scenario } from '../scenario';
 
 const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -12,7 +10,6 @@ export interface PageOptions extends Partial<Scenario> {
   url?: string;
   width?: number;
   height?: number;
-  fontScale?: number;
 }
 
 /** Uses CHROMIUM_PATH, or the first Chromium on PATH. */
@@ -52,7 +49,6 @@ export async function openApp(
   const scenario = { time: '2027-06-04T09:05:00+02:00', ...options };
   await page.addInitScript(`globalThis.halftideScenario = ${JSON.stringify(scenario)}`);
   await page.goto(baseUrl + url);
-  if (options.fontScale) await page.addStyleTag({ content: createLargeTextCss(options.fontScale) });
   await page
     .getByRole('button')
     .first()
@@ -61,17 +57,4 @@ export async function openApp(
       throw new Error(`The app did not start: ${errors.join('\n')}`, { cause: error });
     });
   return { page, errors, requestUrls };
-}
-
-/** Imitates the system text size, which browsers do not pass to the app. */
-function createLargeTextCss(fontScale: number): string {
-  return Object.values(TEXT_VARIANTS)
-    .map(({ fontSize, lineHeight, maxFontScale }) => {
-      const scale = Math.min(fontScale, maxFontScale);
-      return `[style*="font-size: ${fontSize}px"][style*="Inter_"]:not(text) {
-        font-size: ${fontSize * scale}px !important;
-        line-height: ${lineHeight * scale}px !important;
-      }`;
-    })
-    .join('\n');
 }

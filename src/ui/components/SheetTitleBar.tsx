@@ -24,7 +24,7 @@ export function SheetTitleBar({
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
-      <AppText variant={variant} role="heading" maxFontSizeMultiplier={1.15} style={styles.title}>
+      <AppText variant={variant} role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
         {title}
       </AppText>
       {trailing}

@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  wrappingTitle: { flexGrow: 1, flexBasis: '42%', maxWidth: '100%' },
+  wrappingTitle: { flexGrow: 1, flexBasis: 110, maxWidth: '100%' },
   text: { flexShrink: 1 },
   bar: { paddingTop: 6, paddingBottom: SPACING.xs },
 });
