@@ -10,6 +10,16 @@ interface HarbourAnswerHeadingProps {
   readonly isCompact?: boolean;
 }
 
-export function HarbourAnswerHeading({ answer: { status, hasPin, ...texts }, isCompact }: HarbourAnswerHeadingProps): ReactElement {
-  return <AnswerHeading {...texts} pinStatus={hasPin ? status : undefined} emphasisColor={STATUS_TEXT_COLORS[status]} isCompact={isCompact} />;
+export function HarbourAnswerHeading({
+  answer: { status, hasPin, ...texts },
+  isCompact,
+}: HarbourAnswerHeadingProps): ReactElement {
+  return (
+    <AnswerHeading
+      {...texts}
+      pinStatus={hasPin ? status : undefined}
+      emphasisColor={STATUS_TEXT_COLORS[status]}
+      isCompact={isCompact}
+    />
+  );
 }
