@@ -24,7 +24,7 @@ interface StepperFieldProps<Values extends FieldValues, Output> extends FormFiel
   unit: string;
 }
 
-const CHARACTER_WIDTH = 13;
+const CHARACTER_WIDTH = 14;
 const MIN_CHARACTER_COUNT = 4;
 const MAX_CHARACTER_COUNT = 7;
 
@@ -46,10 +46,7 @@ export function StepperField<Values extends FieldValues, Output>({
     fieldState: { error },
   } = useController({ control, name });
 
-  const characterCount = Math.min(
-    Math.max(value.length + 1, MIN_CHARACTER_COUNT),
-    MAX_CHARACTER_COUNT,
-  );
+  const characterCount = Math.min(Math.max(value.length, MIN_CHARACTER_COUNT), MAX_CHARACTER_COUNT);
   const inputWidth = characterCount * CHARACTER_WIDTH * fontScale;
 
   function applyStep(direction: 1 | -1): void {
